@@ -1,0 +1,26 @@
+import { Refusal } from '../support/errors';
+import type { SqlDriver } from '../types/sql-driver';
+import { FIRST_RELEASE_SCHEMA } from './migrations/001-first-release';
+import { inTransaction } from './transaction';
+
+/** Append only: a released script never changes. */
+const SCHEMA_STEPS = [FIRST_RELEASE_SCHEMA];
+
+export async function migrate(driver: SqlDriver): Promise<void> {
+  const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > SCHEMA_STEPS.length) throw new Refusal('databaseNewer');
+
+  await driver.exec(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = NORMAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -32000;
+    PRAGMA journal_size_limit = 8000000;
+  `);
+  for (const [index, script] of SCHEMA_STEPS.entries()) {
+    if (index < version) continue;
+    await inTransaction(driver, () => driver.exec(`${script} PRAGMA user_version = ${index + 1};`));
+  }
+}

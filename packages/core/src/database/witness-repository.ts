@@ -1,0 +1,49 @@
+import sql from 'sql-template-tag';
+import type { ServiceMark, WitnessedPass } from '../types/listening';
+import type { Instant } from '../types/records';
+import { asList, asTable, type Connection } from './connection';
+
+/** The two sides that reconciling compares: what the app saw, and what the service last said. */
+export class WitnessRepository {
+  constructor(private readonly db: Connection) {}
+
+  record(pass: WitnessedPass): Promise<void> {
+    return this.db.run(sql`
+      INSERT INTO witnessed_passes (session_id, track_id, started_at, watched_from, until, outcome)
+      VALUES (${pass.sessionId}, ${pass.trackId}, ${pass.startedAt}, ${pass.watchedFrom},
+        ${pass.until}, ${pass.outcome})
+      ON CONFLICT DO UPDATE SET
+        watched_from = excluded.watched_from, until = excluded.until, outcome = excluded.outcome`);
+  }
+
+  /** Oldest first. */
+  listUnmatched(trackIds: string[]): Promise<WitnessedPass[]> {
+    return this.db.all(sql`
+      SELECT session_id AS sessionId, track_id AS trackId, started_at AS startedAt,
+        watched_from AS watchedFrom, until, outcome
+      FROM witnessed_passes WHERE NOT matched AND track_id IN ${asList(trackIds)}
+      ORDER BY started_at`);
+  }
+
+  markMatched(sessionIds: string[]): Promise<void> {
+    return this.db.run(
+      sql`UPDATE witnessed_passes SET matched = 1 WHERE session_id IN ${asList(sessionIds)}`,
+    );
+  }
+
+  forgetBefore(instant: Instant): Promise<void> {
+    return this.db.run(sql`DELETE FROM witnessed_passes WHERE until < ${instant}`);
+  }
+
+  listMarks(trackIds: string[]): Promise<ServiceMark[]> {
+    return this.db.all(sql`
+      SELECT track_id AS trackId, seen_played_at AS playedAt, seen_play_count AS playCount
+      FROM track_cache WHERE track_id IN ${asList(trackIds)}`);
+  }
+
+  setMarks(marks: ServiceMark[]): Promise<void> {
+    return this.db.run(sql`
+      UPDATE track_cache SET seen_played_at = playedAt, seen_play_count = playCount
+      FROM ${asTable(marks, ['trackId', 'playedAt', 'playCount'])} WHERE track_id = +trackId`);
+  }
+}

@@ -1,0 +1,34 @@
+import { Refusal } from '../support/errors';
+
+export const MAX_NAME_LENGTH = 60;
+
+/** Upper case first, so that "ß" and "SS" meet. */
+function comparable(name: string): string {
+  return name.toUpperCase().toLowerCase().normalize('NFC');
+}
+
+/** Returns the name as it is stored, or refuses it. */
+export function acceptPlaylistName(typed: string, otherNames: string[]): string {
+  const name = typed.trim().normalize('NFC');
+  if (name === '') throw new Refusal('nameEmpty');
+  if ([...name].length > MAX_NAME_LENGTH) throw new Refusal('nameTooLong');
+  if (otherNames.map(comparable).includes(comparable(name))) throw new Refusal('nameTaken');
+  return name;
+}
+
+/** Two phones can give two playlists one name. The first keeps it, and later ones get a number. */
+export function withNamesToldApart<Named extends { name: string }>(playlists: Named[]): Named[] {
+  const wanted = new Set(playlists.map(({ name }) => comparable(name)));
+  const given = new Set<string>();
+  return playlists.map((playlist) => {
+    let name = playlist.name;
+    for (let copy = 2; given.has(comparable(name)); copy += 1) {
+      const suffix = ` (${copy})`;
+      const numbered =
+        [...playlist.name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+      if (!wanted.has(comparable(numbered))) name = numbered;
+    }
+    given.add(comparable(name));
+    return { ...playlist, name };
+  });
+}

@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { withTimeout } from '../../support/time';
+import type { AccessAnswer, AccessState, LibrarySource } from '../../types/library';
+import type { Context } from '../context';
+
+export interface AccessStatus {
+  /** `checking` only until the first answer on a phone that has not been let in before. */
+  access: AccessState | 'checking';
+}
+
+export class AccessGate {
+  readonly status: StoreApi<AccessStatus> = createStore<AccessStatus>(() => ({
+    access: 'checking',
+  }));
+
+  constructor(
+    private readonly context: Context,
+    private readonly source: LibrarySource,
+  ) {}
+
+  get isGranted(): boolean {
+    return this.status.getState().access === 'granted';
+  }
+
+  /** Goes by the last answer, so that a launch never waits for the service. */
+  async load(): Promise<void> {
+    const stored = await this.context.storage.read(({ state }) => state.get('accessGranted'));
+    if (stored.accessGranted) this.status.setState({ access: 'granted' });
+  }
+
+  /** No answer is not a refusal: the listener stays wherever the last answer put them. */
+  async check(): Promise<void> {
+    const [answer] = await Promise.allSettled([
+      withTimeout(this.context.clock, this.source.checkAccess()),
+    ]);
+    if (answer.status === 'fulfilled') await this.accept(answer.value);
+    else if (this.status.getState().access === 'checking') await this.accept('notAsked');
+  }
+
+  /** Has no time limit, because it waits for the listener to answer the system's prompt. */
+  async request(): Promise<AccessAnswer> {
+    const answer = await this.source.requestAccess();
+    await this.accept(answer);
+    return answer;
+  }
+
+  private async accept(access: AccessState): Promise<void> {
+    const wasGranted = this.isGranted;
+    this.status.setState({ access });
+    if (this.isGranted === wasGranted) return;
+    await this.context.storage.write([], ({ state }) => state.set({ accessGranted: !wasGranted }));
+  }
+}

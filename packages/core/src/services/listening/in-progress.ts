@@ -1,0 +1,32 @@
+import type { Context } from '../context';
+import type { PlaybackMonitor } from '../playback/playback-monitor';
+import type { SessionTracker } from './session-tracker';
+
+/** Changes to the smart playlist. It is read like any list, as `{ kind: 'inProgress' }`. */
+export class InProgress {
+  constructor(
+    private readonly context: Context,
+    private readonly monitor: PlaybackMonitor,
+    private readonly tracker: SessionTracker,
+  ) {}
+
+  dismiss(trackId: string): Promise<void> {
+    return this.setDismissed(trackId, true);
+  }
+
+  undoDismiss(trackId: string): Promise<void> {
+    return this.setDismissed(trackId, false);
+  }
+
+  private setDismissed(trackId: string, dismissed: boolean): Promise<void> {
+    const { storage, editor } = this.context;
+    return this.monitor.inTurn(async () => {
+      await storage.write(['resumePoints'], async (repositories) => {
+        const [point] = await repositories.resumePoints.findAll([trackId]);
+        if (point) await editor.commitResumePoint(repositories, { ...point, dismissed });
+      });
+      this.tracker.holdDismissal(trackId, dismissed);
+      await this.tracker.save();
+    });
+  }
+}

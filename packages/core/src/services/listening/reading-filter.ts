@@ -1,0 +1,124 @@
+import { secondsBetween } from '../../support/time';
+import type { Spot } from '../../types/listening';
+import type { PlayerState } from '../../types/player';
+import type { Instant } from '../../types/records';
+
+const DRIFT_SEC = 1.5;
+const CONFIRM_AFTER_SEC = 0.5;
+const PATIENCE_SEC = 3;
+
+/** A reading of the player, after doubt. */
+export interface Sighting extends Spot {
+  /** When false, `positionSec` is only where the player ought to be. */
+  trusted: boolean;
+  /** Zero when unknown. */
+  durationSec: number;
+}
+
+interface Anchor extends Omit<Spot, 'playing'> {
+  durationSec: number;
+  /** `seen` in a reading, `expected` after a start or a seek, or `stale` after time away. */
+  basis: 'seen' | 'expected' | 'stale';
+}
+
+/**
+ * Players misreport: NaN, a zero duration, the old position under a new track, zero before a
+ * seek lands, zero just after a return. A reading is believed when it follows from the last one
+ * believed, or once later readings bear it out.
+ */
+export class ReadingFilter {
+  private anchor: Anchor | null = null;
+  private doubt: { positionSec: number; at: Instant; since: Instant } | null = null;
+
+  expect(trackId: string, positionSec: number, at: Instant): void {
+    const durationSec = this.anchor?.trackId === trackId ? this.anchor.durationSec : 0;
+    this.anchor = { trackId, positionSec, at, durationSec, queueIndex: null, basis: 'expected' };
+    this.doubt = null;
+  }
+
+  /** After time away, anything may have happened. */
+  suspend(lastKnown: Spot | null): void {
+    const unknown = { trackId: null, positionSec: 0, queueIndex: null, at: 0 };
+    this.anchor = { ...(lastKnown ?? unknown), durationSec: 0, basis: 'stale' };
+    this.doubt = null;
+  }
+
+  judge(reading: PlayerState, at: Instant): Sighting {
+    const { trackId, queueIndex } = reading;
+    const seen = { trackId, queueIndex, at, playing: reading.state === 'playing' };
+    if (trackId === null || reading.state === 'stopped') return this.judgeNoTrack(reading, seen);
+
+    const anchor = this.anchorFor(trackId, queueIndex, at);
+    const hasDuration = reading.durationSec > 0 && Number.isFinite(reading.durationSec);
+    const durationSec = hasDuration ? reading.durationSec : anchor.durationSec;
+    const isBlank =
+      !(reading.positionSec >= 0 && Number.isFinite(reading.positionSec)) ||
+      (!hasDuration && durationSec > 0);
+    const trusted = !isBlank && this.believes(anchor, reading.positionSec, at);
+    if (!trusted) return { ...seen, trusted, durationSec, positionSec: anchor.positionSec };
+
+    const positionSec = Math.min(reading.positionSec, durationSec || Infinity);
+    this.anchor = { ...seen, positionSec, durationSec, basis: 'seen' };
+    this.doubt = null;
+    return { ...seen, trusted, durationSec, positionSec };
+  }
+
+  private judgeNoTrack(reading: PlayerState, seen: Omit<Spot, 'positionSec'>): Sighting {
+    // A player can lose its item for a moment while it plays on.
+    const isBlip = reading.state === 'playing' && !reading.label;
+    if (isBlip && this.anchor)
+      return { ...this.anchor, ...seen, trackId: this.anchor.trackId, trusted: false };
+
+    const nothing = { ...seen, trackId: null, playing: false, positionSec: 0, durationSec: 0 };
+    this.anchor = { ...nothing, basis: 'seen' };
+    this.doubt = null;
+    return { ...nothing, trusted: true };
+  }
+
+  /** A track that has only just come up ought to be at its beginning. */
+  private anchorFor(trackId: string, queueIndex: number | null, at: Instant): Anchor {
+    const last = this.anchor;
+    if (last?.trackId === trackId && !isAnotherCopy(last.queueIndex, queueIndex)) return last;
+    const basis = last?.basis === 'stale' ? 'stale' : 'expected';
+    this.anchor = {
+      trackId,
+      queueIndex,
+      positionSec: 0,
+      durationSec: 0,
+      at: last?.at ?? at,
+      basis,
+    };
+    this.doubt = null;
+    return this.anchor;
+  }
+
+  private believes(anchor: Anchor, positionSec: number, at: Instant): boolean {
+    if (anchor.basis !== 'stale') {
+      if (followsFrom(anchor, positionSec, at) || isWrapFrom(anchor, positionSec, at)) return true;
+    }
+    const earlier = this.doubt && followsFrom(this.doubt, positionSec, at) ? this.doubt : null;
+    this.doubt = { positionSec, at, since: earlier?.since ?? at };
+    if (earlier === null) return false;
+
+    const heldSec = secondsBetween(earlier.since, at);
+    if (positionSec === 0 || anchor.basis === 'expected') return heldSec >= PATIENCE_SEC;
+    return anchor.basis === 'stale' || heldSec >= CONFIRM_AFTER_SEC;
+  }
+}
+
+export function isAnotherCopy(queueIndex: number | null, laterIndex: number | null): boolean {
+  return queueIndex !== null && laterIndex !== null && queueIndex !== laterIndex;
+}
+
+function followsFrom(
+  earlier: { positionSec: number; at: Instant },
+  positionSec: number,
+  at: Instant,
+): boolean {
+  const moved = positionSec - earlier.positionSec;
+  return moved >= -DRIFT_SEC && moved <= secondsBetween(earlier.at, at) + DRIFT_SEC;
+}
+
+function isWrapFrom(anchor: Anchor, positionSec: number, at: Instant): boolean {
+  return anchor.durationSec > 0 && followsFrom(anchor, positionSec + anchor.durationSec, at);
+}

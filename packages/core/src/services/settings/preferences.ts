@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Settings, Weekday } from '../../types/records';
+import type { ViewChoices } from '../../types/stored-state';
+import type { Context } from '../context';
+
+export type PreferenceValues = Omit<Settings, 'lastReconciledAt'> & ViewChoices;
+
+export class Preferences {
+  readonly values: StoreApi<PreferenceValues>;
+  private readonly defaults: PreferenceValues;
+
+  constructor(
+    private readonly context: Context,
+    localeWeekStart: Weekday,
+  ) {
+    this.defaults = {
+      cloudSync: false,
+      autoResume: true,
+      weekStart: localeWeekStart,
+      librarySegment: 'songs',
+      libraryOrder: 'title',
+      favouritesOrder: 'starred',
+    };
+    this.values = createStore(() => this.defaults);
+    context.events.on('changed', (topics) => {
+      if (!topics.includes('settings')) return;
+      this.load().catch((cause: unknown) => {
+        context.events.emit('problem', { kind: 'saveFailed', cause });
+      });
+    });
+  }
+
+  async load(): Promise<void> {
+    const keys = Object.keys(this.defaults) as (keyof PreferenceValues)[];
+    const stored = await this.context.storage.read(({ state }) => state.get(...keys));
+    this.values.setState({ ...this.defaults, ...stored });
+  }
+
+  setAutoResume(value: boolean): Promise<void> {
+    return this.setSynced({ kind: 'autoResume', value });
+  }
+
+  setWeekStart(value: Weekday): Promise<void> {
+    return this.setSynced({ kind: 'weekStart', value });
+  }
+
+  /** Shown at once, since a view choice that fails to save harms nothing. */
+  chooseView(choices: Partial<ViewChoices>): Promise<void> {
+    this.values.setState(choices);
+    return this.context.storage.write([], ({ state }) => state.set(choices));
+  }
+
+  private async setSynced(
+    setting: { kind: 'autoResume'; value: boolean } | { kind: 'weekStart'; value: Weekday },
+  ): Promise<void> {
+    const { storage, editor } = this.context;
+    await storage.write(['settings'], (repositories) =>
+      editor.commit(repositories, [{ ...setting, parent: '', key: '' }]),
+    );
+    this.values.setState({ [setting.kind]: setting.value });
+  }
+}

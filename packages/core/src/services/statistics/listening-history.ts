@@ -1,0 +1,77 @@
+import { isFarEnoughToCount } from '../../rules/progress';
+import { distinct } from '../../support/collections';
+import type { PlaySession } from '../../types/records';
+import type { HistoryCursor, HistoryEntry, Span, Totals } from '../../types/statistics';
+import type { Context } from '../context';
+import type { SessionTracker } from '../listening/session-tracker';
+import { dayAround } from './periods';
+
+const PAGE_SESSIONS = 60;
+const RESUMED_FROM_SEC = 5;
+
+export interface HistoryDay extends Span, Totals {
+  /** This page's share of the day, which may go on in the next page. */
+  entries: HistoryEntry[];
+}
+
+export interface HistoryDays {
+  days: HistoryDay[];
+  next: HistoryCursor | null;
+}
+
+export type SessionVerdict = 'away' | 'resumed' | 'played' | 'stray' | 'noLength' | 'stopped';
+
+/** Why a session did or did not count. */
+export function verdictOn(session: PlaySession): SessionVerdict {
+  if (session.source === 'reconciled') return 'away';
+  if (session.counted) return session.startPositionSec >= RESUMED_FROM_SEC ? 'resumed' : 'played';
+  if (session.durationSec <= 0) return 'noLength';
+  return isFarEnoughToCount(session.maxPositionSec, session.durationSec) ? 'stray' : 'stopped';
+}
+
+export class ListeningHistory {
+  constructor(
+    private readonly context: Context,
+    private readonly tracker: SessionTracker,
+  ) {}
+
+  /** Newest first, grouped by local day. */
+  page(after: HistoryCursor | null): Promise<HistoryDays> {
+    return this.context.storage.read(async ({ sessions, totals }) => {
+      const { entries, next } = await sessions.page(after, PAGE_SESSIONS);
+      const dayOf = ({ session }: HistoryEntry): number => dayAround(session.startedAt).start;
+      const days = await totals.within(distinct(entries.map(dayOf)).map(dayAround));
+      return {
+        days: days.map((day) => ({
+          ...day,
+          entries: entries.filter(
+            ({ session }) => session.startedAt >= day.start && session.startedAt < day.end,
+          ),
+        })),
+        next,
+      };
+    });
+  }
+
+  /** Returns what `restore` needs to undo it. */
+  remove(sessionId: string): Promise<PlaySession | null> {
+    return this.context.storage.write(['sessions'], async ({ sessions }) => {
+      const session = await sessions.find(sessionId);
+      await sessions.remove(sessionId);
+      return session;
+    });
+  }
+
+  restore(session: PlaySession): Promise<void> {
+    return this.context.storage.write(['sessions'], ({ sessions }) => sessions.add([session]));
+  }
+
+  /** Leaves the session that is open. Nothing up to this moment is imported afterwards. */
+  async removeAll(): Promise<void> {
+    const { storage, clock } = this.context;
+    await storage.write(['sessions'], async ({ sessions, state }) => {
+      await sessions.removeAllExcept(this.tracker.openPass?.id ?? null);
+      await state.set({ importFloor: clock.now() + 1 });
+    });
+  }
+}

@@ -1,0 +1,92 @@
+import type { Repositories } from '../../database/repositories';
+import { withNamesToldApart } from '../../rules/playlist-names';
+import { compareText, distinct } from '../../support/collections';
+import type { Edit, EditKind, TrackEditKind } from '../../types/edits';
+
+/**
+ * Brings the tables that screens read into line with the journal. Edits made here and edits from
+ * other phones both pass through, so the same journal gives the same result everywhere.
+ */
+export async function applyEdits(repositories: Repositories, edits: Edit[]): Promise<void> {
+  if (ofKind(edits, 'playlist', 'playlistOrder').length > 0) await applyPlaylists(repositories);
+  await applyEntries(repositories, edits);
+  await applyToTracks(repositories, 'favourite', linkedIds(ofKind(edits, 'favourite')));
+  await applyToTracks(repositories, 'resumePoint', linkedIds(ofKind(edits, 'resumePoint')));
+  for (const { kind, value } of ofKind(edits, 'autoResume', 'weekStart')) {
+    await repositories.state.set({ [kind]: value });
+  }
+}
+
+/** Gives each of these tracks what its latest record says, or nothing if it has no record. */
+export async function applyToTracks(
+  { journal, favourites, resumePoints }: Repositories,
+  kind: TrackEditKind,
+  trackIds: string[],
+): Promise<void> {
+  if (trackIds.length === 0) return;
+  if (kind === 'favourite') {
+    const latest = await journal.latestByTrack(kind, trackIds);
+    await favourites.remove(trackIds);
+    await favourites.put(
+      latest.flatMap(({ trackId, value }) => (value ? { trackId, ...value } : [])),
+    );
+  } else {
+    const latest = await journal.latestByTrack(kind, trackIds);
+    await resumePoints.remove(trackIds);
+    await resumePoints.put(latest.map(({ trackId, value }) => ({ trackId, ...value })));
+  }
+}
+
+async function applyPlaylists({ journal, playlists }: Repositories): Promise<void> {
+  const [order] = await journal.list('playlistOrder');
+  const byNaming = (await journal.list('playlist'))
+    .flatMap(({ key, value, updatedAt }) => (value ? { id: key, ...value, updatedAt } : []))
+    .sort((a, b) => a.updatedAt - b.updatedAt || compareText(a.id, b.id));
+  const byCreation = withNamesToldApart(byNaming).sort(
+    (a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id),
+  );
+  const ids = arrange(
+    byCreation.map(({ id }) => id),
+    order?.value,
+  );
+  await playlists.replaceAll(
+    byCreation.map((playlist) => ({ ...playlist, sortIndex: ids.indexOf(playlist.id) })),
+  );
+  await journal.dropContentsOfDeletedPlaylists();
+}
+
+async function applyEntries({ journal, entries }: Repositories, edits: Edit[]): Promise<void> {
+  const changed = ofKind(edits, 'entry');
+  if (changed.length > 0) {
+    await entries.remove(changed.map(({ parent, key }) => ({ playlistId: parent, id: key })));
+    await entries.put(
+      changed.flatMap(({ parent, key, trackId, value }) =>
+        value && trackId ? { playlistId: parent, id: key, trackId, ...value } : [],
+      ),
+    );
+  }
+  for (const playlistId of distinct(ofKind(edits, 'entry', 'entryOrder').map((e) => e.parent))) {
+    const [order] = await journal.list('entryOrder', playlistId);
+    const byAddition = await entries.listIds(playlistId, 'added');
+    await entries.setOrder(playlistId, arrange(byAddition, order?.value));
+  }
+}
+
+/** The chosen order first, then whatever has been added since it was chosen. */
+function arrange(ids: string[], chosenOrder: string[] = []): string[] {
+  const remaining = new Set(ids);
+  return [...chosenOrder.filter((id) => remaining.delete(id)), ...remaining];
+}
+
+function ofKind<Kind extends EditKind>(
+  edits: Edit[],
+  ...kinds: Kind[]
+): Extract<Edit, { kind: Kind }>[] {
+  return edits.filter((edit): edit is Extract<Edit, { kind: Kind }> =>
+    kinds.includes(edit.kind as Kind),
+  );
+}
+
+function linkedIds(edits: Edit[]): string[] {
+  return distinct(edits.flatMap(({ trackId }) => trackId ?? []));
+}

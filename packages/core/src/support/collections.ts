@@ -1,0 +1,24 @@
+export function inBatches<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
+    items.slice(batch * size, (batch + 1) * size),
+  );
+}
+
+export function distinct<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(value, most));
+}
+
+export function withItemMoved<Item>(items: Item[], from: number, to: number): Item[] {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** By code unit, so that every phone agrees whatever its locale. */
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}

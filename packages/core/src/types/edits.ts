@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { WEEKDAYS, type Instant } from './records';
+
+const instant = v.pipe(v.number(), v.safeInteger(), v.minValue(0), v.maxValue(8.64e15));
+const seconds = v.pipe(v.number(), v.finite(), v.minValue(0));
+const address = { parent: v.string(), key: v.string() };
+
+/** One synced record. A null value is a deletion. `parent` is a playlist id, or empty. */
+export const editSchema = v.variant('kind', [
+  v.object({
+    ...address,
+    kind: v.literal('playlist'),
+    value: v.nullable(v.object({ name: v.pipe(v.string(), v.nonEmpty()), createdAt: instant })),
+  }),
+  v.object({ ...address, kind: v.literal('playlistOrder'), value: v.array(v.string()) }),
+  v.object({
+    ...address,
+    kind: v.literal('entry'),
+    value: v.nullable(v.object({ addedAt: instant })),
+  }),
+  v.object({ ...address, kind: v.literal('entryOrder'), value: v.array(v.string()) }),
+  v.object({
+    ...address,
+    kind: v.literal('favourite'),
+    value: v.nullable(v.object({ addedAt: instant })),
+  }),
+  v.object({
+    ...address,
+    kind: v.literal('resumePoint'),
+    value: v.object({
+      positionSec: seconds,
+      fraction: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+      updatedAt: instant,
+      dismissed: v.boolean(),
+    }),
+  }),
+  v.object({ ...address, kind: v.literal('autoResume'), value: v.boolean() }),
+  v.object({ ...address, kind: v.literal('weekStart'), value: v.picklist(WEEKDAYS) }),
+]);
+
+/** Enough to find a track again on a phone whose ids differ. */
+const trackDescriptionSchema = v.object({
+  id: v.string(),
+  title: v.string(),
+  artistName: v.string(),
+  albumTitle: v.string(),
+  durationSec: seconds,
+  storeId: v.nullable(v.string()),
+});
+
+export const sharedEditSchema = v.intersect([
+  editSchema,
+  v.object({
+    updatedAt: instant,
+    deviceId: v.string(),
+    track: v.nullable(trackDescriptionSchema),
+  }),
+]);
+
+export type TrackDescription = v.InferOutput<typeof trackDescriptionSchema>;
+/** An edit as it travels between phones. */
+export type SharedEdit = v.InferOutput<typeof sharedEditSchema>;
+/** An edit on this phone, linked to this phone's id for its track. */
+export type Edit = v.InferOutput<typeof editSchema> & { trackId?: string | null };
+export type StampedEdit = Edit & { updatedAt: Instant };
+export type EditKind = Edit['kind'];
+export type EditOf<Kind extends EditKind> = Extract<StampedEdit, { kind: Kind }>;
+export type TrackEditKind = 'favourite' | 'resumePoint';

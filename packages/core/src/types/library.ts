@@ -1,0 +1,116 @@
+import type { Cancel } from './clock';
+import type { Instant, TrackCache, TrackSummary } from './records';
+
+export type AccessAnswer = 'granted' | 'denied' | 'noSubscription';
+export type AccessState = AccessAnswer | 'notAsked';
+
+/** A track as the music service describes it. */
+export interface TrackRecord {
+  id: string;
+  title: string;
+  artistName: string;
+  albumTitle: string;
+  durationSec: number;
+  artworkUrl: string | null;
+  genre: string | null;
+  year?: number | null;
+  artistId?: string | null;
+  albumId?: string | null;
+  albumArtistName?: string | null;
+  discNumber?: number | null;
+  trackNumber?: number | null;
+  storeId?: string | null;
+  /** ISO 8601. */
+  lastPlayedDate?: string | null;
+  playCount?: number | null;
+}
+
+export interface PageRequest {
+  offset: number;
+  limit: number;
+}
+
+export interface RecordPage {
+  records: TrackRecord[];
+  total: number;
+}
+
+/** What each platform supplies. It only lists rows: sorting, grouping and search are SQL. */
+export interface LibrarySource {
+  /** Never shows a prompt. */
+  checkAccess(): Promise<AccessState>;
+  requestAccess(): Promise<AccessAnswer>;
+  /** Rejects while the service cannot be reached. Otherwise it changes when the library does. */
+  getRevision(): Promise<string>;
+  listTracks(page: PageRequest): Promise<RecordPage>;
+  /** Leaves out only those ids that the service says it does not have. */
+  findTracks(ids: string[]): Promise<TrackRecord[]>;
+  listPlayedSince(since: Instant): Promise<TrackRecord[]>;
+  onChange(listener: () => void): Cancel;
+}
+
+export type SortOrder = 'title' | 'artist';
+export type FavouritesOrder = SortOrder | 'starred';
+
+/** Names an ordered list of tracks, so that it can be paged or queued without being loaded. */
+export type TrackList =
+  | { kind: 'songs'; order: SortOrder }
+  | { kind: 'album'; albumKey: string }
+  | { kind: 'artist'; artistKey: string }
+  | { kind: 'favourites'; order: FavouritesOrder }
+  | { kind: 'recent' }
+  | { kind: 'inProgress' }
+  | { kind: 'playlist'; playlistId: string }
+  | { kind: 'search'; term: string }
+  | { kind: 'tracks'; trackIds: string[] };
+
+/** A place that the listener can go back to. */
+export interface SavedPlace {
+  positionSec: number;
+  fraction: number;
+  updatedAt: Instant;
+  /** False for a long track that was left outside the band. */
+  inProgress: boolean;
+}
+
+export interface ListedTrack extends TrackSummary {
+  starred: boolean;
+  place: SavedPlace | null;
+}
+
+export interface AlbumSummary {
+  albumKey: string;
+  title: string;
+  /** Null for a compilation. */
+  artistName: string | null;
+  artworkUrl: string | null;
+  year: number | null;
+  trackCount: number;
+}
+
+export interface ArtistSummary {
+  artistKey: string;
+  name: string;
+  artworkUrl: string | null;
+  trackCount: number;
+}
+
+export type AlbumList = { order: SortOrder } | { term: string };
+export type ArtistList = { term?: string };
+
+export interface LibraryMatches {
+  tracks: ListedTrack[];
+  albums: AlbumSummary[];
+  artists: ArtistSummary[];
+}
+
+export interface MusicLibrary {
+  requestAccess(): Promise<AccessAnswer>;
+  getTracks(list: TrackList, page: PageRequest): Promise<ListedTrack[]>;
+  getAlbums(list: AlbumList, page: PageRequest): Promise<AlbumSummary[]>;
+  getArtists(list: ArtistList, page: PageRequest): Promise<ArtistSummary[]>;
+  search(term: string, limit: number): Promise<LibraryMatches>;
+  getRecentlyPlayed(since: Instant): Promise<TrackRecord[]>;
+  /** Asks the service. Null means that it has no such track. */
+  getTrack(id: string): Promise<TrackCache | null>;
+}

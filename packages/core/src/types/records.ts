@@ -1,0 +1,81 @@
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+
+/** What a list row needs to show a track. */
+export interface TrackSummary {
+  trackId: string;
+  title: string;
+  artistName: string;
+  durationSec: number;
+  artworkUrl: string | null;
+  available: boolean;
+}
+
+export interface TrackCache extends TrackSummary {
+  artistId: string | null;
+  artistKey: string;
+  albumTitle: string;
+  albumKey: string | null;
+  genre: string | null;
+  year: number | null;
+  refreshedAt: Instant;
+}
+
+export interface Playlist {
+  id: string;
+  name: string;
+  sortIndex: number;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface PlaylistEntry {
+  id: string;
+  playlistId: string;
+  trackId: string;
+  position: number;
+  addedAt: Instant;
+}
+
+export interface PlaySession {
+  id: string;
+  trackId: string;
+  startedAt: Instant;
+  endedAt: Instant;
+  startPositionSec: number;
+  endPositionSec: number;
+  maxPositionSec: number;
+  durationSec: number;
+  fraction: number;
+  counted: boolean;
+  source: 'live' | 'reconciled';
+  /** Whole seconds, so that running totals stay exact. */
+  heardSec: number;
+  /** The part of `heardSec` that was inferred for time the app was away. */
+  estimatedSec: number;
+}
+
+export interface ResumePoint {
+  trackId: string;
+  positionSec: number;
+  fraction: number;
+  /** When the listener last moved through the track. A dismissal does not change it. */
+  updatedAt: Instant;
+  dismissed: boolean;
+}
+
+export interface Favourite {
+  trackId: string;
+  addedAt: Instant;
+}
+
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+/** 0 is Sunday. */
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export interface Settings {
+  cloudSync: boolean;
+  autoResume: boolean;
+  weekStart: Weekday;
+  lastReconciledAt: Instant | null;
+}

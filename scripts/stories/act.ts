@@ -1,0 +1,54 @@
+import type { SimulatedPhone } from '@library-manager/core/stand-in/simulated-phone';
+import { look } from './look';
+import type { Step, Story } from './story';
+
+/** Returns what each `look` saw. */
+export async function actOut(phone: SimulatedPhone, steps: Story['steps']): Promise<object[]> {
+  const looks: object[] = [];
+  for (const step of steps) {
+    if (step[0] === 'look') looks.push(await look(phone, step[1]));
+    else await act(phone, step);
+    await phone.clock.settle();
+  }
+  return looks;
+}
+
+async function act(phone: SimulatedPhone, step: Exclude<Step, ['look', unknown]>): Promise<void> {
+  // Behind the lock screen, the controls reach the player without the app.
+  const controls = phone.isInFront ? phone.core.playback : phone.player;
+  const isLoaded = phone.player.trueState().trackId !== null;
+  switch (step[0]) {
+    case 'play': {
+      const [trackId, ...upcoming] = step[1];
+      if (!phone.isInFront) return phone.player.play(trackId, { upcoming });
+      const list = { kind: 'tracks', trackIds: step[1] } as const;
+      return phone.core.playback.play({ list, from: { trackId, index: 0 } });
+    }
+    case 'pause':
+    case 'unpause':
+    case 'next':
+      return isLoaded ? controls[step[0]]() : undefined;
+    case 'seek':
+      return isLoaded ? controls.seek(step[1]) : undefined;
+    case 'repeatOne':
+      return controls.setRepeat(step[1] ? 'one' : 'off');
+    case 'wait':
+      return phone.wait(step[1]);
+    case 'background':
+    case 'kill':
+    case 'foreground':
+      return phone[step[0]]();
+    case 'playFromStart':
+      return (await phone.wake()).playback.playTrack(step[1], 'fromStart');
+    case 'tapInProgress':
+      return (await phone.wake()).playback.playTrack(step[1], 'resume');
+    case 'dismiss':
+      return (await phone.wake()).inProgress.dismiss(step[1]);
+    case 'autoResume':
+      return (await phone.wake()).preferences.setAutoResume(step[1]);
+    case 'deleteHistory':
+      return (await phone.wake()).history.removeAll();
+    case 'deleteAll':
+      return (await phone.wake()).lifecycle.deleteAllData();
+  }
+}

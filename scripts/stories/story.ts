@@ -1,0 +1,71 @@
+import { WEEKDAYS } from '@library-manager/core';
+import { QUIRKS } from '@library-manager/core/stand-in/fake-player';
+import * as v from 'valibot';
+
+const seconds = v.pipe(v.number(), v.minValue(0));
+
+const lookSchema = v.object({
+  period: v.optional(v.picklist(['week', 'month', 'all']), 'all'),
+  back: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
+  search: v.optional(v.string()),
+});
+
+const stepSchema = v.union(
+  [
+    v.tuple([v.literal('play'), v.tupleWithRest([v.string()], v.string())]),
+    v.tuple([v.picklist(['playFromStart', 'tapInProgress', 'dismiss']), v.string()]),
+    v.tuple([v.picklist(['wait', 'seek']), seconds]),
+    v.tuple([v.picklist(['repeatOne', 'autoResume']), v.boolean()]),
+    v.tuple([v.picklist(['pause', 'unpause', 'next', 'background', 'kill', 'foreground'])]),
+    v.tuple([v.picklist(['deleteHistory', 'deleteAll'])]),
+    v.tuple([v.literal('look'), v.optional(lookSchema, {})]),
+  ],
+  (issue) => `Not a step: ${JSON.stringify(issue.input)}`,
+);
+
+const trackSchema = v.looseObject({
+  id: v.string(),
+  title: v.optional(v.string(), ''),
+  artistName: v.optional(v.string(), ''),
+  albumTitle: v.optional(v.string(), ''),
+  durationSec: v.optional(v.number(), 200),
+  artworkUrl: v.nullish(v.string(), null),
+  genre: v.nullish(v.string(), null),
+});
+
+const storySchema = v.object({
+  start: v.pipe(v.string(), v.transform(Date.parse), v.number('Not a date')),
+  timeZone: v.optional(v.pipe(v.string(), v.check(isTimeZone, 'Not a time zone')), 'UTC'),
+  weekStart: v.optional(v.picklist(WEEKDAYS), 1),
+  tracks: v.array(trackSchema),
+  service: v.optional(
+    v.object({
+      stamps: v.optional(v.picklist(['end', 'start']), 'end'),
+      lagSec: v.optional(seconds, 0),
+      playCount: v.optional(v.boolean(), true),
+    }),
+    {},
+  ),
+  quirks: v.optional(v.array(v.picklist(QUIRKS)), []),
+  steps: v.array(stepSchema),
+});
+
+export type Story = v.InferOutput<typeof storySchema>;
+export type Step = Story['steps'][number];
+export type LookRequest = v.InferOutput<typeof lookSchema>;
+
+/** Throws with the place and cause of each fault. */
+export function readStories(bytes: Uint8Array): Story[] {
+  const schema = v.pipe(v.string(), v.parseJson(), v.array(storySchema));
+  const result = v.safeParse(schema, new TextDecoder().decode(bytes));
+  if (!result.success) throw new Error(v.summarize(result.issues));
+  return result.output;
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
