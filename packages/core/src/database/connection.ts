@@ -19,10 +19,12 @@ export class Connection {
     return row ?? null;
   }
 
-  /** The column named `value` of every row. */
+  /** The column named `value` of every row. As one JSON array it is far cheaper than as rows. */
   async values<Value>(query: Sql): Promise<Value[]> {
-    const rows = await this.all<{ value: Value }>(query);
-    return rows.map((row) => row.value);
+    const row = await this.first<{ json: string }>(
+      sql`SELECT json_group_array(value) AS json FROM (${query})`,
+    );
+    return JSON.parse(row?.json ?? '[]') as Value[];
   }
 
   async count(rows: Sql): Promise<number> {
@@ -50,9 +52,11 @@ function boundValues(query: Sql): SqlValue[] {
  * about twenty times slower in the app, where every call crosses to another thread.
  */
 export function asTable<Row>(rows: readonly Row[], fields: readonly (keyof Row & string)[]): Sql {
-  const columns = raw(fields.map((field, index) => `value ->> ${index} AS "${field}"`).join(', '));
-  const json = JSON.stringify(rows.map((row) => fields.map((field) => row[field] ?? null)));
-  return sql`(SELECT ${columns} FROM json_each(${json}))`;
+  const columns = raw(fields.map((field, index) => `cells ->> ${index} AS "${field}"`).join(', '));
+  const json = JSON.stringify(rows.map((row) => fields.map((field) => row[field])));
+  // The offset stops SQLite from merging the two selects, which would parse a row for each column.
+  return sql`(SELECT ${columns}
+    FROM (SELECT jsonb(value) AS cells FROM json_each(${json}) LIMIT -1 OFFSET 0))`;
 }
 
 /** A list for `IN`. */

@@ -51,8 +51,9 @@ export class EntryRepository {
   setOrder(playlistId: string, entryIds: string[]): Promise<void> {
     return this.db.run(sql`
       UPDATE playlist_entries SET position = wanted.key
-      FROM json_each(${JSON.stringify(entryIds)}) wanted
-      WHERE playlist_id = ${playlistId} AND playlist_entries.id = +wanted.value
+      FROM (SELECT key, value, ${playlistId} AS playlist
+        FROM json_each(${JSON.stringify(entryIds)}) LIMIT -1 OFFSET 0) wanted
+      WHERE (playlist_id, playlist_entries.id) = (wanted.playlist, wanted.value)
         AND position != wanted.key`);
   }
 }

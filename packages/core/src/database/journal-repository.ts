@@ -70,11 +70,13 @@ export class JournalRepository {
   }
 
   /** Resume points past their life are left out: no phone would use them. */
-  listShared(now: Instant): Promise<string[]> {
-    return this.db.values(sql`
-      SELECT json_object('kind', kind, 'parent', parent, 'key', key, 'value', json(value),
-        'updatedAt', updated_at, 'deviceId', device_id, 'track', json(track)) AS value
+  async listSharedAsJson(now: Instant): Promise<string> {
+    const row = await this.db.first<{ json: string }>(sql`
+      SELECT json_group_array(json_object('kind', kind, 'parent', parent, 'key', key,
+        'value', json(value), 'updatedAt', updated_at, 'deviceId', device_id, 'track', json(track)
+      )) AS json
       FROM journal WHERE kind != 'resumePoint' OR updated_at >= ${oldestLivePoint(now)}`);
+    return row?.json ?? '[]';
   }
 
   list<Kind extends EditKind>(kind: Kind, parent: string = ''): Promise<EditOf<Kind>[]> {

@@ -12,11 +12,13 @@ export async function migrate(driver: SqlDriver): Promise<void> {
   if (version > SCHEMA_STEPS.length) throw new Refusal('databaseNewer');
 
   await driver.exec(`
+    PRAGMA page_size = 8192;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = NORMAL;
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -32000;
+    PRAGMA wal_autocheckpoint = 4000;
     PRAGMA journal_size_limit = 8000000;
   `);
   for (const [index, script] of SCHEMA_STEPS.entries()) {

@@ -6,15 +6,15 @@ import { bestMatchingRefs, matchingRefs, paged } from './search-query';
 
 const RECENT_TRACKS = 200;
 const RECENT_SESSIONS = 2000;
-const LIBRARY = sql`FROM track_cache WHERE available`;
+const LIBRARY = sql`FROM track_cache WHERE available = 1`;
 const ORDERS: Record<FavouritesOrder, Sql> = {
   title: sql`search_text`,
-  artist: sql`artist_sort`,
+  artist: sql`artist_sort, album_position`,
   starred: sql`added_at DESC`,
 };
 
 const RECENTLY_PLAYED = sql`
-  SELECT ref FROM (
+  SELECT ref, max(at) AS at FROM (
     SELECT * FROM (SELECT track_ref AS ref, started_at AS at FROM play_sessions
       ORDER BY started_at DESC LIMIT ${RECENT_SESSIONS})
     UNION ALL
@@ -22,36 +22,56 @@ const RECENTLY_PLAYED = sql`
       WHERE service_played_at IS NOT NULL ORDER BY service_played_at DESC LIMIT ${RECENT_TRACKS})
   ) GROUP BY ref ORDER BY max(at) DESC LIMIT ${RECENT_TRACKS}`;
 
-/** Selects `ref` for each track of a list: in the list's order, except for a search. */
-export function refsIn(list: TrackList, now: Instant): Sql {
+/** `rows` selects `ref` for each track of a list. Counting is quicker without the order. */
+function definitionOf(list: TrackList, now: Instant): { rows: Sql; order?: Sql } {
   switch (list.kind) {
     case 'songs':
-      return sql`SELECT ref ${LIBRARY} ORDER BY ${ORDERS[list.order]}`;
+      return { rows: sql`SELECT ref ${LIBRARY}`, order: ORDERS[list.order] };
     case 'album':
-      return sql`SELECT ref ${LIBRARY} AND album_key = ${list.albumKey} ORDER BY album_position, ref`;
+      return {
+        rows: sql`SELECT ref FROM track_cache WHERE album_key = ${list.albumKey} AND available`,
+        order: sql`album_position, ref`,
+      };
     case 'artist':
-      return sql`SELECT ref ${LIBRARY} AND artist_key = ${list.artistKey} ORDER BY +artist_sort, ref`;
+      return {
+        rows: sql`SELECT ref FROM track_cache WHERE artist_key = ${list.artistKey} AND available`,
+        order: sql`year, album_title, album_position, ref`,
+      };
     case 'favourites':
-      return sql`SELECT ref FROM favourites CROSS JOIN track_cache ON ref = track_ref
-        ORDER BY ${ORDERS[list.order]}, ref`;
+      return {
+        rows: sql`SELECT ref FROM favourites CROSS JOIN track_cache ON ref = track_ref`,
+        order: sql`${ORDERS[list.order]}, ref`,
+      };
     case 'recent':
-      return sql`SELECT ref FROM (${RECENTLY_PLAYED})`;
+      return { rows: sql`SELECT ref FROM (${RECENTLY_PLAYED})`, order: sql`at DESC` };
     case 'inProgress':
-      return sql`SELECT track_ref AS ref FROM resume_points point WHERE ${isInProgressAt(now)}
-        ORDER BY updated_at DESC`;
+      return {
+        rows: sql`SELECT track_ref AS ref FROM resume_points point WHERE ${isInProgressAt(now)}`,
+        order: sql`updated_at DESC`,
+      };
     case 'playlist':
-      return sql`SELECT track_ref AS ref FROM playlist_entries
-        WHERE playlist_id = ${list.playlistId} ORDER BY position`;
+      return {
+        rows: sql`SELECT track_ref AS ref FROM playlist_entries
+          WHERE playlist_id = ${list.playlistId}`,
+        order: sql`position`,
+      };
     case 'search':
-      return matchingRefs(LIBRARY, list.term);
+      return { rows: matchingRefs(LIBRARY, list.term) };
     case 'tracks':
-      return sql`SELECT ref FROM json_each(${JSON.stringify(list.trackIds)}) wanted
-        CROSS JOIN track_cache ON track_id = wanted.value ORDER BY wanted.key`;
+      return {
+        rows: sql`SELECT ref FROM json_each(${JSON.stringify(list.trackIds)}) wanted
+          CROSS JOIN track_cache ON track_id = wanted.value`,
+        order: sql`wanted.key`,
+      };
   }
 }
 
+export function refsIn(list: TrackList, now: Instant): Sql {
+  return definitionOf(list, now).rows;
+}
+
 export function refsOnPage(list: TrackList, page: PageRequest, now: Instant): Sql {
-  return list.kind === 'search'
-    ? bestMatchingRefs(LIBRARY, list.term, page)
-    : paged(refsIn(list, now), page);
+  if (list.kind === 'search') return bestMatchingRefs(LIBRARY, list.term, page);
+  const { rows, order } = definitionOf(list, now);
+  return paged(sql`${rows} ORDER BY ${order}`, page);
 }

@@ -7,26 +7,35 @@ import { asList, asTable, type Connection, type Stored } from './connection';
 import { TRACK_SUMMARY, withAvailability } from './track-columns';
 import { DESCRIBED_COLUMNS, toTrackCacheRow } from './track-row';
 
+const FIRST_SCAN = 1;
 const SAME_LENGTH_SEC = 2;
 const DESCRIBED = raw(DESCRIBED_COLUMNS.join(', '));
 const INCOMING = raw(DESCRIBED_COLUMNS.map((column) => `excluded.${column}`).join(', '));
 
 // Built once the first import is in: that is several times quicker than growing them row by row.
 const BROWSING_INDEXES = {
-  tracks_by_title: '(search_text) WHERE available',
-  tracks_by_artist: '(artist_sort) WHERE available',
+  tracks_by_title: '(available, search_text)',
+  tracks_by_artist: '(available, artist_sort, album_position)',
   tracks_of_artist: '(artist_key)',
   tracks_of_album: '(album_key)',
-  tracks_by_store_id: '(store_id) WHERE store_id IS NOT NULL',
+
   tracks_by_service_date: '(service_played_at) WHERE service_played_at IS NOT NULL',
 };
+
+interface Listing {
+  now: Instant;
+  importFloor: Instant;
+  /** The number of the full scan that listed the tracks, or 0. */
+  scan: number;
+}
 
 export class TrackRepository {
   constructor(private readonly db: Connection) {}
 
   async find(trackId: string): Promise<TrackCache | null> {
     const row = await this.db.first<Stored<TrackCache>>(sql`
-      SELECT ${TRACK_SUMMARY}, artist_id AS artistId, artist_key AS artistKey,
+      SELECT ${TRACK_SUMMARY}, artist_key AS artistKey,
+        iif(artist_key GLOB '#*', substr(artist_key, 2), NULL) AS artistId,
         album_title AS albumTitle, album_key AS albumKey, genre, year, refreshed_at AS refreshedAt
       FROM track_cache track WHERE track_id = ${trackId}`);
     return row && withAvailability(row);
@@ -36,7 +45,13 @@ export class TrackRepository {
    * Stores what the service says of these tracks. A new track's date and count are taken as
    * already seen, unless it was played since `importFloor`.
    */
-  async store(records: TrackRecord[], now: Instant, importFloor: Instant): Promise<void> {
+  async store(records: TrackRecord[], { now, importFloor, scan }: Listing): Promise<void> {
+    // Apart from the upsert, so that an unchanged track costs no index a write.
+    if (scan !== FIRST_SCAN) {
+      await this.db.run(sql`
+        UPDATE track_cache SET refreshed_at = ${now}, scan = max(scan, ${scan})
+        WHERE track_id IN ${asList(records.map(({ id }) => id))}`);
+    }
     const rows = asTable(records.map(toTrackCacheRow), [
       'track_id',
       'play_count',
@@ -44,8 +59,8 @@ export class TrackRepository {
     ]);
     await this.db.run(sql`
       INSERT INTO track_cache
-        (track_id, ${DESCRIBED}, available, refreshed_at, seen_played_at, seen_play_count)
-      SELECT track_id, ${DESCRIBED}, 1, ${now},
+        (track_id, ${DESCRIBED}, available, refreshed_at, scan, seen_played_at, seen_play_count)
+      SELECT track_id, ${DESCRIBED}, 1, ${now}, ${scan},
         iif(service_played_at >= ${importFloor}, NULL, service_played_at),
         iif(service_played_at >= ${importFloor}, NULL, play_count)
       FROM ${rows} WHERE true
@@ -63,12 +78,6 @@ export class TrackRepository {
       SELECT *, 0, 0 FROM ${asTable(rows, ['track_id', ...DESCRIBED_COLUMNS])}`);
   }
 
-  markRefreshed(trackIds: string[], now: Instant, scan: number | null): Promise<void> {
-    return this.db.run(sql`
-      UPDATE track_cache SET refreshed_at = ${now}, scan = coalesce(${scan}, scan)
-      WHERE track_id IN ${asList(trackIds)}`);
-  }
-
   markUnavailable(trackIds: string[], now: Instant): Promise<void> {
     return this.db.run(sql`
       UPDATE track_cache SET available = 0, refreshed_at = ${now}
@@ -77,7 +86,7 @@ export class TrackRepository {
 
   listMissedByScan(scan: number): Promise<string[]> {
     return this.db.values(sql`
-      SELECT track_id AS value FROM track_cache NOT INDEXED WHERE available AND scan != ${scan}`);
+      SELECT track_id AS value FROM track_cache NOT INDEXED WHERE available AND scan < ${scan}`);
   }
 
   /** For each description, the id of the available track that it fits best, or null. */
@@ -86,15 +95,20 @@ export class TrackRepository {
       ...track,
       text: searchTextOf(track.title, track.artistName, track.albumTitle),
     }));
+    const storeIds = asList(descriptions.flatMap(({ storeId }) => storeId ?? []));
     return this.db.values(sql`
+      WITH in_store AS MATERIALIZED (
+        SELECT store_id, min(track_id) AS track_id FROM track_cache
+        WHERE available AND store_id IN ${storeIds} GROUP BY store_id)
       SELECT coalesce(
         (SELECT track_id FROM track_cache
-          WHERE track_id = wanted.id AND available AND search_text = wanted.text),
-        (SELECT track_id FROM track_cache WHERE store_id = wanted.storeId AND available),
-        (SELECT track_id FROM track_cache WHERE search_text = wanted.text AND available
+          WHERE track_cache.track_id = wanted.id AND available AND search_text = wanted.text),
+        in_store.track_id,
+        (SELECT track_id FROM track_cache WHERE available = 1 AND search_text = wanted.text
           AND abs(duration_sec - wanted.durationSec) <= ${SAME_LENGTH_SEC})
       ) AS value
-      FROM ${asTable(wanted, ['id', 'storeId', 'text', 'durationSec'])} wanted`);
+      FROM ${asTable(wanted, ['id', 'storeId', 'text', 'durationSec'])} wanted
+      LEFT JOIN in_store ON store_id = wanted.storeId`);
   }
 
   async buildBrowsingIndexes(): Promise<void> {

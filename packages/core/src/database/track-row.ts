@@ -7,7 +7,7 @@ const TRACKS_PER_DISC = 1000;
 export const DESCRIBED_COLUMNS = [
   'title',
   'artist_name',
-  'artist_id',
+
   'album_title',
   'album_artist',
   'album_position',
@@ -17,7 +17,7 @@ export const DESCRIBED_COLUMNS = [
   'year',
   'store_id',
   'search_text',
-  'artist_sort',
+
   'artist_key',
   'album_key',
   'service_played_at',
@@ -36,7 +36,7 @@ export function toTrackCacheRow(record: TrackRecord): TrackCacheRow {
     track_id: record.id,
     title: record.title,
     artist_name: record.artistName,
-    artist_id: record.artistId,
+
     album_title: record.albumTitle,
     album_artist: record.albumArtistName,
     album_position: position,
@@ -46,7 +46,7 @@ export function toTrackCacheRow(record: TrackRecord): TrackCacheRow {
     year: record.year,
     store_id: record.storeId,
     search_text: `${foldText(record.title)}\n${artist}\n${album}`,
-    artist_sort: `${artist}\n${album}\n${String(position).padStart(6, '0')}`,
+
     artist_key: record.artistId ? `#${record.artistId}` : `=${artist}`,
     album_key: album ? albumKeyOf(record, album) : null,
     service_played_at: record.lastPlayedDate ? Date.parse(record.lastPlayedDate) : null,

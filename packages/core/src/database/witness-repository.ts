@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { ServiceMark, WitnessedPass } from '../types/listening';
 import type { Instant } from '../types/records';
-import { asList, asTable, type Connection } from './connection';
+import { asList, asTable, type Connection, type Stored } from './connection';
 
 /** The two sides that reconciling compares: what the app saw, and what the service last said. */
 export class WitnessRepository {
@@ -9,20 +9,23 @@ export class WitnessRepository {
 
   record(pass: WitnessedPass): Promise<void> {
     return this.db.run(sql`
-      INSERT INTO witnessed_passes (session_id, track_id, started_at, watched_from, until, outcome)
+      INSERT INTO witnessed_passes
+        (session_id, track_id, started_at, watched_from, until, outcome, on_repeat)
       VALUES (${pass.sessionId}, ${pass.trackId}, ${pass.startedAt}, ${pass.watchedFrom},
-        ${pass.until}, ${pass.outcome})
+        ${pass.until}, ${pass.outcome}, ${pass.onRepeat})
       ON CONFLICT DO UPDATE SET
-        watched_from = excluded.watched_from, until = excluded.until, outcome = excluded.outcome`);
+        watched_from = excluded.watched_from, until = excluded.until, outcome = excluded.outcome,
+        on_repeat = excluded.on_repeat`);
   }
 
   /** Oldest first. */
-  listUnmatched(trackIds: string[]): Promise<WitnessedPass[]> {
-    return this.db.all(sql`
+  async listUnmatched(trackIds: string[]): Promise<WitnessedPass[]> {
+    const rows = await this.db.all<Stored<WitnessedPass>>(sql`
       SELECT session_id AS sessionId, track_id AS trackId, started_at AS startedAt,
-        watched_from AS watchedFrom, until, outcome
+        watched_from AS watchedFrom, until, outcome, on_repeat AS onRepeat
       FROM witnessed_passes WHERE NOT matched AND track_id IN ${asList(trackIds)}
       ORDER BY started_at`);
+    return rows.map((row) => ({ ...row, onRepeat: row.onRepeat === 1 }));
   }
 
   markMatched(sessionIds: string[]): Promise<void> {

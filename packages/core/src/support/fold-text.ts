@@ -1,9 +1,11 @@
-const PRINTABLE_ASCII = /^[ -~]*$/;
+// Most names are ASCII words with single spaces and no apostrophes, and need only lower case.
+const PLAIN_WORDS = /^[!-&(-_a-~]+(?: [!-&(-_a-~]+)*$/;
 const APOSTROPHES = /['`´ʹʻʼ‘’‛′＇]/g;
 // Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowels. Kana and Indic marks
 // stay, since they change the letter.
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0e|\ufe0f/g;
+const MARKS = new RegExp(`${ACCENTS.source}|${INVISIBLE.source}`, 'g');
 // Letters that Unicode does not take apart.
 const PLAIN_LETTERS: Record<string, string> = {
   ł: 'l',
@@ -24,18 +26,15 @@ const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 
 /** The form in which text is sorted, grouped and searched: no case, accents or apostrophes. */
 export function foldText(text: string): string {
-  const bare = text.replace(APOSTROPHES, '');
-  const letters = PRINTABLE_ASCII.test(bare) ? bare.toLowerCase() : foldLetters(bare);
-  return letters.replace(/\s+/g, ' ').trim();
-}
-
-function foldLetters(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
+    .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(INVISIBLE, '')
+    .replace(MARKS, '')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim()
     .normalize('NFC');
 }
 

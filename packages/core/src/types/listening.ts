@@ -31,6 +31,8 @@ export interface Pass {
   /** Whether this pass has overwritten that place. */
   movedPlace: boolean;
   dismissed: boolean;
+  /** Whether the player is set to repeat this track. */
+  onRepeat: boolean;
 }
 
 /** `cut`: the track was gone when the app came back, so only the service knows if it finished. */
@@ -45,6 +47,7 @@ export interface WitnessedPass {
   /** For a cut pass, when the app came back. Otherwise when the pass last moved. */
   until: Instant;
   outcome: PassOutcome;
+  onRepeat: boolean;
 }
 
 /** What the service last showed for a track. */

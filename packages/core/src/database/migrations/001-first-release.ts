@@ -4,7 +4,6 @@ const LIBRARY = `
     track_id TEXT NOT NULL UNIQUE,
     title TEXT NOT NULL,
     artist_name TEXT NOT NULL,
-    artist_id TEXT,
     album_title TEXT NOT NULL,
     album_artist TEXT,
     album_position INTEGER NOT NULL,
@@ -14,7 +13,7 @@ const LIBRARY = `
     year INTEGER,
     store_id TEXT,
     search_text TEXT NOT NULL,
-    artist_sort TEXT NOT NULL,
+    artist_sort TEXT AS (substr(search_text, instr(search_text, char(10)) + 1)),
     artist_key TEXT NOT NULL,
     album_key TEXT,
     service_played_at INTEGER,
@@ -136,6 +135,7 @@ const SESSIONS = `
     watched_from INTEGER NOT NULL,
     until INTEGER NOT NULL,
     outcome TEXT NOT NULL,
+    on_repeat INTEGER NOT NULL,
     matched INTEGER NOT NULL DEFAULT 0
   ) STRICT, WITHOUT ROWID;
 `;

@@ -11,7 +11,7 @@ import { linkLooseEdits } from '../sync/link-tracks';
 import { readRecords } from './read-records';
 import type { TrackRefresher } from './track-refresher';
 
-const PAGE_TRACKS = 2000;
+const PAGE_TRACKS = 2500;
 
 export interface MirrorStatus {
   /** False until the library has been copied once. */

@@ -4,15 +4,16 @@ import type { TrackRecord } from '../../types/library';
 const MAX_TEXT_LENGTH = 2000;
 const MAX_DURATION_SEC = 7 * 24 * 3600;
 
-const text = v.pipe(
-  v.string(),
-  // SQLite's text functions stop at a zero byte.
-  v.transform((value) => value.slice(0, MAX_TEXT_LENGTH).replaceAll('\0', ' ').trim()),
-);
-const isoDate = v.pipe(
-  v.string(),
-  v.check((value) => Date.parse(value) > 0),
-);
+// One check a field, in place of a pipe of several: this runs for every song in the library.
+function numberWithin(least: number, most: number): v.GenericSchema<unknown, number> {
+  return v.custom<number>((value) => typeof value === 'number' && value >= least && value <= most);
+}
+
+function wholeNumber(least: number, most: number): v.GenericSchema<unknown, number | null> {
+  const isWhole = (value: unknown): boolean =>
+    Number.isInteger(value) && Number(value) >= least && Number(value) <= most;
+  return orNull(v.custom<number>(isWhole));
+}
 
 function orNull<Value>(
   schema: v.GenericSchema<unknown, Value>,
@@ -20,34 +21,36 @@ function orNull<Value>(
   return v.fallback(v.nullish(schema, null), null);
 }
 
-function wholeNumber(least: number, most: number): v.GenericSchema<unknown, number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
-}
+const someText = v.custom<string>((value) => typeof value === 'string' && value !== '');
+const isoDate = v.custom<string>((value) => typeof value === 'string' && Date.parse(value) > 0);
+const name = v.pipe(
+  v.string(),
+  // SQLite's text functions stop at a zero byte.
+  v.transform((value) => value.slice(0, MAX_TEXT_LENGTH).replace(/\0/g, ' ').trim()),
+);
 
 // A record needs only its id. Any other field that is missing or absurd is left blank.
 const recordSchema = v.object({
-  id: v.pipe(v.string(), v.nonEmpty()),
-  title: v.fallback(text, ''),
-  artistName: v.fallback(text, ''),
-  albumTitle: v.fallback(text, ''),
-  durationSec: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_DURATION_SEC)), 0),
-  artworkUrl: orNull(v.string()),
-  genre: orNull(text),
-  year: orNull(wholeNumber(1, 9999)),
-  artistId: orNull(v.string()),
-  albumId: orNull(v.string()),
-  albumArtistName: orNull(v.pipe(text, v.nonEmpty())),
-  discNumber: orNull(wholeNumber(1, 999)),
-  trackNumber: orNull(wholeNumber(0, 999)),
-  storeId: orNull(v.pipe(v.string(), v.nonEmpty())),
+  id: someText,
+  title: v.fallback(name, ''),
+  artistName: v.fallback(name, ''),
+  albumTitle: v.fallback(name, ''),
+  durationSec: v.fallback(numberWithin(0, MAX_DURATION_SEC), 0),
+  artworkUrl: orNull(someText),
+  genre: orNull(someText),
+  year: wholeNumber(1, 9999),
+  artistId: orNull(someText),
+  albumId: orNull(someText),
+  albumArtistName: orNull(someText),
+  discNumber: wholeNumber(1, 999),
+  trackNumber: wholeNumber(0, 999),
+  storeId: orNull(someText),
   lastPlayedDate: orNull(isoDate),
-  playCount: orNull(wholeNumber(0, 1e7)),
+  playCount: wholeNumber(0, 1e7),
 });
 
 /** Leaves out records that have no id. */
 export function readRecords(records: unknown[]): TrackRecord[] {
-  return records.flatMap((record) => {
-    const result = v.safeParse(recordSchema, record);
-    return result.success ? result.output : [];
-  });
+  const results = records.map((record) => v.safeParse(recordSchema, record));
+  return results.filter((result) => result.success).map(({ output }) => output);
 }

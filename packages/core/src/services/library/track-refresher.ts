@@ -14,16 +14,11 @@ export class TrackRefresher {
   async store(
     { tracks, state }: Repositories,
     records: TrackRecord[],
-    scan: number | null = null,
+    scan: number = 0,
   ): Promise<void> {
     const now = this.context.clock.now();
     const { importFloor = now } = await state.get('importFloor');
-    await tracks.store(records, now, importFloor);
-    await tracks.markRefreshed(
-      records.map(({ id }) => id),
-      now,
-      scan,
-    );
+    await tracks.store(records, { now, importFloor, scan });
   }
 
   /** Asks for each track by id. This is the only way that a track becomes unavailable. */

@@ -29,6 +29,7 @@ export function advancePass(pass: Pass, from: Spot, to: Sighting, unseen: boolea
     furthestSec: Math.max(pass.furthestSec ?? 0, to.positionSec),
     durationSec: to.durationSec || pass.durationSec,
     heardSec: pass.heardSec + heardSec,
+    onRepeat: to.onRepeat,
     estimatedSec: pass.estimatedSec + (unseen ? heardSec : 0),
     endedAt: hasMoved ? movedUntil : pass.endedAt,
     watchedFrom: unseen && hadTimeToWrap(pass, from, to) ? to.at : pass.watchedFrom,

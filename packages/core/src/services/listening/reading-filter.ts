@@ -5,7 +5,8 @@ import type { Instant } from '../../types/records';
 
 const DRIFT_SEC = 1.5;
 const CONFIRM_AFTER_SEC = 0.5;
-const PATIENCE_SEC = 3;
+const ZERO_PATIENCE_SEC = 2;
+const SEEK_PATIENCE_SEC = 3;
 
 /** A reading of the player, after doubt. */
 export interface Sighting extends Spot {
@@ -13,6 +14,7 @@ export interface Sighting extends Spot {
   trusted: boolean;
   /** Zero when unknown. */
   durationSec: number;
+  onRepeat: boolean;
 }
 
 interface Anchor extends Omit<Spot, 'playing'> {
@@ -45,7 +47,8 @@ export class ReadingFilter {
 
   judge(reading: PlayerState, at: Instant): Sighting {
     const { trackId, queueIndex } = reading;
-    const seen = { trackId, queueIndex, at, playing: reading.state === 'playing' };
+    const playing = reading.state === 'playing';
+    const seen = { trackId, queueIndex, at, playing, onRepeat: reading.repeat === 'one' };
     if (trackId === null || reading.state === 'stopped') return this.judgeNoTrack(reading, seen);
 
     const anchor = this.anchorFor(trackId, queueIndex, at);
@@ -63,7 +66,10 @@ export class ReadingFilter {
     return { ...seen, trusted, durationSec, positionSec };
   }
 
-  private judgeNoTrack(reading: PlayerState, seen: Omit<Spot, 'positionSec'>): Sighting {
+  private judgeNoTrack(
+    reading: PlayerState,
+    seen: Omit<Sighting, 'positionSec' | 'durationSec' | 'trusted'>,
+  ): Sighting {
     // A player can lose its item for a moment while it plays on.
     const isBlip = reading.state === 'playing' && !reading.label;
     if (isBlip && this.anchor)
@@ -101,7 +107,8 @@ export class ReadingFilter {
     if (earlier === null) return false;
 
     const heldSec = secondsBetween(earlier.since, at);
-    if (positionSec === 0 || anchor.basis === 'expected') return heldSec >= PATIENCE_SEC;
+    if (anchor.basis === 'expected') return heldSec >= SEEK_PATIENCE_SEC;
+    if (positionSec === 0) return heldSec >= ZERO_PATIENCE_SEC;
     return anchor.basis === 'stale' || heldSec >= CONFIRM_AFTER_SEC;
   }
 }

@@ -141,6 +141,7 @@ export class SessionTracker {
       earlierPlace: place,
       movedPlace: false,
       dismissed: false,
+      onRepeat: sighting.onRepeat,
     };
   }
 

@@ -93,7 +93,7 @@ async function push(
 
   const number = Math.max(progress.lastFileNumber, newest?.number ?? 0) + 1;
   const name = syncFileName(editor.deviceId, number);
-  const records = await storage.read(({ journal }) => journal.listShared(clock.now()));
+  const records = await storage.read(({ journal }) => journal.listSharedAsJson(clock.now()));
   await store.write(name, encodeSyncFile(records));
   for (const older of ownFiles) await store.remove(older.name);
   return {

@@ -33,8 +33,8 @@ export function syncFilesAmong(files: CloudFile[]): SyncFile[] {
     .sort((a, b) => b.number - a.number);
 }
 
-export function encodeSyncFile(recordsAsJson: string[]): string {
-  return `{"format":${FORMAT_VERSION},"records":[\n${recordsAsJson.join(',\n')}\n]}\n`;
+export function encodeSyncFile(recordsAsJson: string): string {
+  return `{"format":${FORMAT_VERSION},"records":${recordsAsJson}}\n`;
 }
 
 export function decodeSyncFile(text: string): SharedEdit[] | FileFault {
