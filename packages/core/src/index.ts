@@ -16,11 +16,11 @@ export type { Bar, Movement, Report, ReportRequest } from './services/statistics
 export type { SyncStatus } from './services/sync/cloud-sync';
 export { clamp, withItemMoved } from './support/collections';
 export { Refusal } from './support/errors';
-export { seededRandom } from './support/seeded-random';
+export { scramble, seededRandom } from './support/seeded-random';
 export { systemClock, withTimeout } from './support/time';
 export type * from './types/clock';
 export type * from './types/events';
-export type * from './types/library';
+export * from './types/library';
 export type * from './types/player';
 export * from './types/records';
 export type * from './types/sql-driver';

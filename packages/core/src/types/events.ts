@@ -10,5 +10,5 @@ export type CoreEvents = {
   changed: readonly Topic[];
   /** Failures of work that no caller is waiting for. */
   problem: Problem;
-  autoResumed: { positionSec: number };
+  autoResumed: { trackId: string; positionSec: number };
 };

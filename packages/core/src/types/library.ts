@@ -40,7 +40,8 @@ export interface LibrarySource {
   /** Never shows a prompt. */
   checkAccess(): Promise<AccessState>;
   requestAccess(): Promise<AccessAnswer>;
-  /** Rejects while the service cannot be reached. Otherwise it changes when the library does. */
+  isReachable(): Promise<boolean>;
+  /** Changes when the library does. */
   getRevision(): Promise<string>;
   listTracks(page: PageRequest): Promise<RecordPage>;
   /** Leaves out only those ids that the service says it does not have. */
@@ -63,6 +64,8 @@ export type TrackList =
   | { kind: 'playlist'; playlistId: string }
   | { kind: 'search'; term: string }
   | { kind: 'tracks'; trackIds: string[] };
+
+export const IN_PROGRESS: TrackList = { kind: 'inProgress' };
 
 /** A place that the listener can go back to. */
 export interface SavedPlace {

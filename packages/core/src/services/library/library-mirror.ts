@@ -63,8 +63,11 @@ export class LibraryMirror {
 
   private async scanIfDue(): Promise<void> {
     const { clock, storage } = this.context;
-    const revision = await this.ask(this.source.getRevision());
-    this.status.setState({ reachable: true });
+    // A library that is held on the phone can still be copied while the service is out of reach.
+    const [reachable, revision] = await this.ask(
+      Promise.all([this.source.isReachable(), this.source.getRevision()]),
+    );
+    this.status.setState({ reachable });
     const { mirror } = await storage.read(({ state }) => state.get('mirror'));
     const isFresh = mirror && Math.abs(clock.now() - mirror.scannedAt) < millisecondsInWeek;
     if (isFresh && mirror.revision === revision) return;

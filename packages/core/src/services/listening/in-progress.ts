@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { PlaybackMonitor } from '../playback/playback-monitor';
 import type { SessionTracker } from './session-tracker';
 
-/** Changes to the smart playlist. It is read like any list, as `{ kind: 'inProgress' }`. */
+/** Changes to the smart playlist. It is read like any list, as `IN_PROGRESS`. */
 export class InProgress {
   constructor(
     private readonly context: Context,

@@ -111,7 +111,7 @@ export class PlayerWatcher {
     if (positionSec === null) return sighting;
     await this.player.seek(positionSec);
     this.expect(trackId, positionSec);
-    this.context.events.emit('autoResumed', { positionSec });
+    this.context.events.emit('autoResumed', { trackId, positionSec });
     return { ...sighting, positionSec, at: this.lastReadAt, trusted: false };
   }
 

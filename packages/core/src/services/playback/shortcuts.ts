@@ -1,10 +1,9 @@
-import type { MusicLibrary, TrackList } from '../../types/library';
+import { IN_PROGRESS, type MusicLibrary, type TrackList } from '../../types/library';
 import type { Playback } from './playback';
 
 export const SHORTCUT_NAMES = ['resume', 'shuffle-favourites'] as const;
 export type ShortcutName = (typeof SHORTCUT_NAMES)[number];
 
-const IN_PROGRESS: TrackList = { kind: 'inProgress' };
 const FAVOURITES: TrackList = { kind: 'favourites', order: 'starred' };
 
 /** Runs what a link or a quick action asks for. False means that there was nothing to play. */

@@ -57,7 +57,8 @@ export class TrackStarter {
     await this.player.play(trackId, { startSec, upcoming, signal });
     if (signal.aborted) return;
     this.watcher.expect(trackId, startSec);
-    if (resumeSec !== null) this.context.events.emit('autoResumed', { positionSec: resumeSec });
+    if (resumeSec !== null)
+      this.context.events.emit('autoResumed', { trackId, positionSec: resumeSec });
     await this.queue.hand(window);
   }
 

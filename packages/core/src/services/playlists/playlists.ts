@@ -71,10 +71,16 @@ export class Playlists {
   }
 
   addTracks(id: string, trackIds: string[]): Promise<void> {
-    return this.edit(async ({ playlists, entries }) => {
-      const { trackCount } = stillThere(await playlists.find(id));
-      const lastAddedAt = await entries.lastAddedAt(id);
-      return this.newEntries(id, trackIds, { count: trackCount, lastAddedAt });
+    return this.edit((repositories) => this.appended(repositories, id, trackIds));
+  }
+
+  /** Undoes a removal. The track comes back as a new entry, since a deletion is final for sync. */
+  async restoreEntry(id: string, trackId: string, index: number): Promise<void> {
+    await this.edit(async (repositories) => {
+      const added = await this.appended(repositories, id, [trackId]);
+      const value = await repositories.entries.listIds(id, 'position');
+      value.splice(index, 0, ...added.map(({ key }) => key));
+      return [...added, { kind: 'entryOrder', parent: id, key: '', value }];
     });
   }
 
@@ -87,6 +93,16 @@ export class Playlists {
       const ids = await entries.listIds(id, 'position');
       return [{ kind: 'entryOrder', parent: id, key: '', value: moved(ids, entryId, toIndex) }];
     });
+  }
+
+  private async appended(
+    { playlists, entries }: Repositories,
+    id: string,
+    trackIds: string[],
+  ): Promise<Edit[]> {
+    const { trackCount } = stillThere(await playlists.find(id));
+    const lastAddedAt = await entries.lastAddedAt(id);
+    return this.newEntries(id, trackIds, { count: trackCount, lastAddedAt });
   }
 
   private newEntries(

@@ -36,8 +36,8 @@ export type Bar = Span & Totals;
 
 export interface Report {
   period: PeriodKind;
+  back: number;
   span: Span;
-  isRunning: boolean;
   hasHistory: boolean;
   hasEarlierPeriod: boolean;
   totals: Totals;
@@ -76,8 +76,8 @@ export class Statistics {
       const before = earlier && { ...ranking, span: earlier.whole };
       return {
         period,
+        back: request.back,
         span,
-        isRunning: request.back === 0,
         hasHistory: extent !== null,
         hasEarlierPeriod: earlier !== null,
         totals: sumOf(bars),

@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const BUNDLE_ID = process.env.APP_BUNDLE_ID ?? 'app.librarymanager';
+const SUPPORT_ADDRESS = process.env.APP_SUPPORT_ADDRESS ?? 'support@example.com';
+// Expo reads this file alone, so it cannot import the theme's screen colour.
+const BACKGROUND = '#050505';
+
+// iCloud needs a paid Apple account. Without it the app runs, and says that sync is unavailable.
+const CONTAINERS = [`iCloud.${BUNDLE_ID}`];
+const ICLOUD_ENTITLEMENTS = {
+  'com.apple.developer.icloud-services': ['CloudDocuments'],
+  'com.apple.developer.icloud-container-identifiers': CONTAINERS,
+  'com.apple.developer.ubiquity-container-identifiers': CONTAINERS,
+};
+
+const config: ExpoConfig = {
+  name: 'Library Manager',
+  slug: 'apple-music-library-manager',
+  version,
+  scheme: 'librarymanager',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+
+    entitlements: process.env.APP_ICLOUD === 'off' ? {} : ICLOUD_ENTITLEMENTS,
+    infoPlist: {
+      NSAppleMusicUsageDescription:
+        'Library Manager plays your music and remembers where you stopped. Nothing leaves your phone.',
+      ITSAppUsesNonExemptEncryption: false,
+    },
+  },
+  android: {
+    package: BUNDLE_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND },
+    // Listening history stays on the phone, so it stays out of Google's backups too.
+    allowBackup: false,
+    permissions: ['READ_MEDIA_AUDIO', 'READ_EXTERNAL_STORAGE'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: BACKGROUND },
+  plugins: [
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: BACKGROUND },
+    ],
+    'expo-localization',
+    'expo-mail-composer',
+  ],
+  extra: { supportAddress: SUPPORT_ADDRESS },
+};
+
+export default config;

@@ -1,0 +1,19 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite in the browser.
+config.resolver.assetExts.push('wasm');
+
+if (process.env.EXPO_PUBLIC_LIBRARY === 'stand-in') {
+  config.resolver.sourceExts.unshift('stand-in.ts');
+}
+
+module.exports = withNativeWind(config, {
+  input: './src/theme/tailwind.css',
+  configPath: './tailwind.config.ts',
+  // NativeWind's rem is 14 on phones and 16 in a browser. This makes them agree.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

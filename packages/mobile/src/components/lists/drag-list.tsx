@@ -1,0 +1,88 @@
+import { withItemMoved } from '@library-manager/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+import { attempt } from '../../stores/notices';
+import { Icon } from '../icon';
+import { accessibleActions } from './list-row';
+
+interface DragListProps<Item> {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  nameOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  move: (item: Item, toIndex: number) => Promise<void>;
+  header?: ReactElement;
+}
+
+/** Rows with a handle each. A dropped row stays where it fell, unless saving that fails. */
+export function DragList<Item>({
+  items,
+  keyOf,
+  nameOf,
+  renderRow,
+  move,
+  header,
+}: DragListProps<Item>): ReactElement {
+  const [draft, setDraft] = useState<{ of: Item[]; order: Item[] } | null>(null);
+  const shown = draft?.of === items ? draft.order : items;
+  // Only upright drags, so that a sideways swipe reaches the row.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+
+  function reorder(from: number, to: number): void {
+    const item = shown[from];
+    if (item === undefined || to < 0 || to >= shown.length) return;
+    setDraft({ of: items, order: withItemMoved(shown, from, to) });
+    attempt(
+      move(item, to).catch((error: unknown) => {
+        setDraft(null);
+        throw error;
+      }),
+    );
+  }
+
+  return (
+    <ReorderableList
+      data={shown}
+      keyExtractor={keyOf}
+      panGesture={pan}
+      windowSize={5}
+      initialNumToRender={14}
+      ListHeaderComponent={header}
+      onReorder={({ from, to }) => reorder(from, to)}
+      renderItem={({ item, index }) => (
+        <View className="flex-row bg-screen">
+          <View className="flex-1">{renderRow(item, index)}</View>
+          <DragHandle name={nameOf(item)} onStep={(step) => reorder(index, index + step)} />
+        </View>
+      )}
+    />
+  );
+}
+
+function DragHandle({
+  name,
+  onStep,
+}: {
+  name: string;
+  onStep: (step: number) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const drag = useReorderableDrag();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('reorder.handle', { name })}
+      onPressIn={drag}
+      {...accessibleActions([
+        { label: t('reorder.up'), run: () => onStep(-1) },
+        { label: t('reorder.down'), run: () => onStep(1) },
+      ])}
+      className="w-14 items-center justify-center border-b border-line active:bg-card web:touch-none"
+    >
+      <Icon name="menu" tone="secondary" />
+    </Pressable>
+  );
+}

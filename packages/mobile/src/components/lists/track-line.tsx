@@ -1,0 +1,71 @@
+import type { TrackSummary } from '@library-manager/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePlayerStatus } from '../../stores/core-stores';
+import { artistText, dotted, spoken, titleOf } from '../../text/names';
+import { Cover } from '../cover';
+import { Icon } from '../icon';
+import { ListRow, ROW_COVER_SIZE, type ListRowProps } from './list-row';
+
+export interface TrackLineProps extends Omit<
+  ListRowProps,
+  'title' | 'subtitle' | 'spokenLabel' | 'leading' | 'titleTone'
+> {
+  track: TrackSummary;
+  /** Before the cover. */
+  prefix?: ReactNode;
+  /** Read out after the title and the artist. */
+  spokenDetail?: string;
+  /** For rows that are about the past, and not about what is loaded now. */
+  hidesSpeaker?: boolean;
+}
+
+/** How a track looks in any list: white with a speaker when loaded, dimmed when unavailable. */
+export function TrackLine({
+  track,
+  prefix,
+  spokenDetail,
+  hidesSpeaker,
+  trailing,
+  ...row
+}: TrackLineProps): ReactElement {
+  const { t } = useTranslation();
+  const motion = usePlayerStatus(({ trackId, state }) =>
+    trackId === track.trackId && !hidesSpeaker ? state : null,
+  );
+  const title = titleOf(track);
+  const artist = artistText(track.artistName);
+  const absence = !track.available && t('unavailable');
+  return (
+    <ListRow
+      {...row}
+      title={title}
+      titleTone={absence ? 'faint' : motion ? 'heading' : 'body'}
+      subtitle={dotted(absence, artist)}
+      spokenLabel={spoken(
+        title,
+        artist,
+        absence,
+        spokenDetail,
+        motion === 'playing' && t('playing'),
+      )}
+      leading={
+        <>
+          {prefix}
+          <View className={absence ? 'opacity-40' : ''}>
+            <Cover artworkUrl={track.artworkUrl} size={ROW_COVER_SIZE} />
+          </View>
+        </>
+      }
+      trailing={
+        <>
+          {motion && (
+            <Icon name={motion === 'playing' ? 'volume-2' : 'volume'} size={14} tone="heading" />
+          )}
+          {trailing}
+        </>
+      }
+    />
+  );
+}

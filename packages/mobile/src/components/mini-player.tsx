@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useLoadedItem } from '../hooks/use-loaded-item';
+import { usePlayerStatus } from '../stores/core-stores';
+import { attempt } from '../stores/notices';
+import { useCore } from '../stores/running-app';
+import { artistText, titleOf } from '../text/names';
+import { AppText } from './app-text';
+import { IconButton } from './controls/icon-button';
+import { StarButton } from './controls/star-button';
+import { Cover } from './cover';
+import { ProgressLine } from './progress-line';
+
+export function MiniPlayer({ onOpen }: { onOpen: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { playback } = useCore();
+  const item = useLoadedItem();
+  const isPlaying = usePlayerStatus(({ state }) => state === 'playing');
+  if (!item) return null;
+
+  const title = titleOf(item.label);
+  return (
+    <View testID="mini-player" className="bg-field">
+      <PlayedSoFar />
+      <View className="flex-row items-center pr-2">
+        <Pressable
+          role="button"
+          aria-label={t('openNowPlaying', { title })}
+          onPress={onOpen}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
+        >
+          <Cover artworkUrl={item.track?.artworkUrl ?? null} size={44} />
+          <View className="flex-1 gap-0.5">
+            <AppText variant="row" tone="heading" numberOfLines={1}>
+              {title}
+            </AppText>
+            <AppText variant="small" numberOfLines={1}>
+              {artistText(item.label.artistName)}
+            </AppText>
+          </View>
+        </Pressable>
+        {item.track && <StarButton track={item.track} />}
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          size={24}
+          label={t(isPlaying ? 'pause' : 'play')}
+          onPress={() => attempt(playback.toggle())}
+        />
+        <IconButton
+          icon="skip-forward"
+          label={t('next')}
+          onPress={() => attempt(playback.next())}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** On its own, so that the rest of the bar is not drawn again every second. */
+function PlayedSoFar(): ReactElement {
+  const fraction = usePlayerStatus(
+    (status) => status.positionSec / (status.durationSec || Infinity),
+  );
+  return <ProgressLine fraction={fraction} />;
+}

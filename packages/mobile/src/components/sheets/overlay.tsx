@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+interface OverlayProps {
+  label: string;
+  /** A card with a field sits at the top, where no keyboard can cover it. */
+  anchor: 'flex-start' | 'center' | 'flex-end';
+  onClose: () => void;
+  /** Whether a tap outside closes it. */
+  isDismissable?: boolean;
+  children: ReactNode;
+}
+
+/** A card over a dimmed screen. It shows for as long as it is mounted. */
+export function Overlay({
+  label,
+  anchor,
+  onClose,
+  isDismissable = true,
+  children,
+}: OverlayProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={isDismissable}
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('close')}
+        style={{ justifyContent: anchor, paddingHorizontal: 8, paddingBottom: 8, paddingTop: 56 }}
+        contentContainerStyle={{ maxHeight: '100%' }}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          className="shrink overflow-hidden rounded-[14px] border border-line bg-card"
+        >
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}

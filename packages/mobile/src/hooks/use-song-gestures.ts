@@ -1,0 +1,27 @@
+import type { TrackList, TrackSummary } from '@library-manager/core';
+import { useTranslation } from 'react-i18next';
+import { attempt } from '../stores/notices';
+import { useCore } from '../stores/running-app';
+import { showSongSheet } from '../stores/song-sheets';
+
+interface SongGestures {
+  onPress: () => void;
+  onLongPress: () => void;
+  /** The long press, for screen readers. */
+  menuAction: { label: string; run: () => void };
+}
+
+/** A tap plays the list from this song, and a long press opens the song's menu. */
+export function useSongGestures(track: TrackSummary, list: TrackList, index: number): SongGestures {
+  const { t } = useTranslation('song');
+  const { playback } = useCore();
+  const place = { list, from: { trackId: track.trackId, index } };
+  const openMenu = (): void => showSongSheet({ kind: 'menu', place });
+  // An In progress row resumes even with auto-resume off.
+  const mode = list.kind === 'inProgress' ? 'resume' : 'auto';
+  return {
+    onPress: track.available ? () => attempt(playback.play({ ...place, mode })) : openMenu,
+    onLongPress: openMenu,
+    menuAction: { label: t('options'), run: openMenu },
+  };
+}

@@ -1,0 +1,31 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { RetryBoundary } from '../components/retry-boundary';
+import { SongSheets } from '../components/sheets/song-sheets';
+import { useAppPresence } from '../hooks/use-app-presence';
+import { useCoreNotices } from '../hooks/use-core-notices';
+import { useShortcuts } from '../hooks/use-shortcuts';
+import { AccessScreen } from '../screens/access-screen/access-screen';
+import { useCore } from '../stores/running-app';
+import { AppNavigator } from './app-navigator';
+
+/** The tabs while access is granted, and the Access screen whenever it is not. */
+export function GatedApp(): ReactElement | null {
+  const { access } = useStore(useCore().access.status);
+  useCoreNotices();
+  useAppPresence();
+  useShortcuts(access === 'granted');
+  useEffect(() => {
+    if (access !== 'checking') hideSplash();
+  }, [access]);
+
+  if (access === 'checking') return null;
+  if (access !== 'granted') return <AccessScreen access={access} />;
+  return (
+    <RetryBoundary>
+      <AppNavigator />
+      <SongSheets />
+    </RetryBoundary>
+  );
+}

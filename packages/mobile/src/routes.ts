@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SearchSection = 'playlists' | 'songs' | 'albums' | 'artists';
+export type TabName = 'Library' | 'Playlists' | 'Search' | 'Stats' | 'Settings';
+
+/** Every tab has the same stack, so a detail screen opens in whichever tab asked for it. */
+export type TabStackRoutes = {
+  Top: undefined;
+  Album: { albumKey: string };
+  Artist: { artistKey: string };
+  Playlist: { playlistId: string };
+  AddSongs: { playlistId: string };
+  InProgress: undefined;
+  SearchSection: { section: SearchSection; term: string };
+  History: undefined;
+};
+
+export type TabRoutes = Record<TabName, NavigatorScreenParams<TabStackRoutes> | undefined>;
+
+export type RootRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  NowPlaying: undefined;
+};
+
+export type TabScreenProps<Name extends keyof TabStackRoutes> = NativeStackScreenProps<
+  TabStackRoutes,
+  Name
+>;

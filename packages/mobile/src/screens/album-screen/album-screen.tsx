@@ -1,0 +1,40 @@
+import type { TrackList } from '@library-manager/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '../../components/blank-slate';
+import { Cover } from '../../components/cover';
+import { DETAIL_COVER_SIZE, DetailHeader } from '../../components/detail-header';
+import { SongList } from '../../components/lists/song-list';
+import { Page } from '../../components/page';
+import { useStored } from '../../hooks/use-stored';
+import type { TabScreenProps } from '../../routes';
+import { artistText, dotted } from '../../text/names';
+
+export function AlbumScreen({ route }: TabScreenProps<'Album'>): ReactElement {
+  const { t } = useTranslation('library');
+  const { albumKey } = route.params;
+  const list: TrackList = { kind: 'album', albumKey };
+  const album = useStored({
+    key: ['album', albumKey],
+    topics: ['tracks'],
+    read: ({ library }) => library.getAlbum(albumKey),
+  });
+  return (
+    <Page isPushed>
+      <SongList
+        list={list}
+        empty={<BlankSlate icon="disc" text={t('empty.album')} />}
+        header={
+          album && (
+            <DetailHeader
+              list={list}
+              cover={<Cover artworkUrl={album.artworkUrl} size={DETAIL_COVER_SIZE} icon="disc" />}
+              title={album.title}
+              byline={dotted(artistText(album.artistName), album.year?.toString())}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

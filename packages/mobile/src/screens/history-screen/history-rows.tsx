@@ -1,0 +1,82 @@
+import { verdictOn, type HistoryDay, type HistoryEntry } from '@library-manager/core';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { Icon } from '../../components/icon';
+import { PlayableRow } from '../../components/lists/playable-row';
+import { SwipeRow } from '../../components/lists/swipe-row';
+import { RuledLabel } from '../../components/ruled-label';
+import { offerUndo } from '../../stores/notices';
+import { useCore } from '../../stores/running-app';
+import { dateText } from '../../text/dates';
+import { timeSpan } from '../../text/durations';
+import { dotted, spoken } from '../../text/names';
+
+export function DayHeading({ day }: { day: HistoryDay }): ReactElement {
+  const { t } = useTranslation(['history', 'common']);
+  const now = useCore().clock.now();
+  const name =
+    [t('today'), t('yesterday')][differenceInCalendarDays(now, day.start)] ??
+    dateText(day.start, isSameYear(now, day.start) ? 'weekdayAndDay' : 'weekdayAndDate');
+  return (
+    <RuledLabel text={name}>
+      <AppText variant="small" tabular>
+        {dotted(t('common:playCount', { count: day.plays }), timeSpan(day.heardSec))}
+      </AppText>
+    </RuledLabel>
+  );
+}
+
+export function SessionRow({ entry: { session, track } }: { entry: HistoryEntry }): ReactElement {
+  const { t } = useTranslation(['history', 'common']);
+  const { history } = useCore();
+  const verdict = t(`verdicts.${verdictOn(session)}`, {
+    percent: Math.round(session.fraction * 100),
+  });
+  const time = dateText(session.startedAt, 'time');
+
+  async function remove(): Promise<void> {
+    const removed = await history.remove(session.id);
+    if (removed) offerUndo(t('deleted'), () => history.restore(removed));
+  }
+
+  return (
+    <SwipeRow key={session.id} label={t('common:delete')} onSwipe={remove}>
+      {(action) => (
+        <PlayableRow
+          track={track}
+          list={{ kind: 'tracks', trackIds: [track.trackId] }}
+          index={0}
+          hidesSpeaker
+          actions={[action]}
+          spokenDetail={spoken(time, verdict)}
+          footer={
+            <View className="flex-row items-center gap-1">
+              <Icon
+                name={session.counted ? 'check' : 'slash'}
+                size={11}
+                tone={session.counted ? 'body' : 'faint'}
+              />
+              <AppText variant="small" tone={session.counted ? 'body' : 'faint'} className="shrink">
+                {verdict}
+              </AppText>
+            </View>
+          }
+          trailing={
+            <View className="items-end gap-0.5">
+              <AppText variant="small" tabular>
+                {time}
+              </AppText>
+              <AppText variant="small" tone="faint" tabular>
+                {timeSpan(session.heardSec)}
+              </AppText>
+            </View>
+          }
+        />
+      )}
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,85 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/app-text';
+import { IconButton } from '../../components/controls/icon-button';
+import { Cover } from '../../components/cover';
+import { NoticeBar } from '../../components/notice-bar';
+import { useLoadedItem } from '../../hooks/use-loaded-item';
+import type { RootRoutes } from '../../routes';
+import { usePlayerStatus } from '../../stores/core-stores';
+import { Scrubber } from './scrubber';
+import { TrackActions } from './track-actions';
+import { TrackHeading } from './track-heading';
+import { Transport } from './transport';
+import { useDragToClose } from './use-drag-to-close';
+
+export function NowPlayingScreen({
+  navigation,
+}: NativeStackScreenProps<RootRoutes, 'NowPlaying'>): ReactElement {
+  const { t } = useTranslation('nowPlaying');
+  const { top, bottom } = useSafeAreaInsets();
+  const item = useLoadedItem();
+  const drag = useDragToClose(navigation.goBack);
+  const [coverSize, setCoverSize] = useState(0);
+
+  const hasEnded = usePlayerStatus(({ state }) => state === 'stopped');
+  useEffect(() => {
+    if (hasEnded && navigation.isFocused()) navigation.goBack();
+  }, [hasEnded, navigation]);
+
+  return (
+    <Animated.View style={[{ flex: 1 }, drag.style]}>
+      <View
+        role="main"
+        onAccessibilityEscape={navigation.goBack}
+        className="flex-1 bg-screen"
+        style={{ paddingTop: top, paddingBottom: bottom + 16 }}
+      >
+        <GestureDetector gesture={drag.gesture}>
+          <View testID="now-playing-top" collapsable={false} className="flex-1">
+            <View className="min-h-14 flex-row items-center pl-2 pr-[52px]">
+              <IconButton
+                icon="chevron-down"
+                size={26}
+                label={t('close')}
+                onPress={navigation.goBack}
+              />
+              <AppText variant="capitals" role="heading" className="flex-1 text-center">
+                {t('title')}
+              </AppText>
+            </View>
+            <View
+              className="mx-6 my-3 flex-1 items-center justify-center"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCoverSize(Math.min(layout.width, layout.height))
+              }
+            >
+              {coverSize > 0 && (
+                <View className="absolute">
+                  <Cover artworkUrl={item?.track?.artworkUrl ?? null} size={coverSize} />
+                </View>
+              )}
+              <NoticeBar className="bottom-0" />
+            </View>
+          </View>
+        </GestureDetector>
+        {item && (
+          <TrackHeading
+            item={item}
+            onOpen={(page) =>
+              navigation.popTo('Home', { screen: 'Library', params: { ...page, initial: false } })
+            }
+          />
+        )}
+        <Scrubber />
+        <Transport />
+        {item && <TrackActions track={item.track} />}
+      </View>
+    </Animated.View>
+  );
+}

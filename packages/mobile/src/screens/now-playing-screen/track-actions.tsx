@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { IconButton } from '../../components/controls/icon-button';
+import { Pill } from '../../components/controls/pill';
+import type { DetailedTrack } from '../../hooks/use-track';
+import { usePlayerStatus } from '../../stores/core-stores';
+import { attempt } from '../../stores/notices';
+import { useCore } from '../../stores/running-app';
+import { showSongSheet } from '../../stores/song-sheets';
+import { clockTime } from '../../text/durations';
+import { TrackInfo } from './track-info';
+
+/** A saved place nearer than this is just where the track is playing. */
+const WORTH_A_JUMP_SEC = 30;
+
+export function TrackActions({ track }: { track: DetailedTrack | null }): ReactElement {
+  const { t } = useTranslation(['song', 'nowPlaying']);
+  const { playback } = useCore();
+  const [showsInfo, setShowsInfo] = useState(false);
+  const savedSec = track?.place?.positionSec ?? 0;
+  const offersResume = usePlayerStatus(
+    ({ positionSec }) => savedSec - positionSec > WORTH_A_JUMP_SEC,
+  );
+  if (!track) {
+    return (
+      <AppText variant="small" className="min-h-11 text-center">
+        {t('nowPlaying:notRecorded')}
+      </AppText>
+    );
+  }
+  return (
+    <View className="flex-row items-center justify-between px-4">
+      <IconButton
+        icon="plus-square"
+        tone="secondary"
+        label={t('addToPlaylist')}
+        onPress={() => showSongSheet({ kind: 'addToPlaylist', trackId: track.trackId })}
+      />
+      {offersResume && (
+        <Pill
+          icon="bookmark"
+          label={t('resumeAt', { time: clockTime(savedSec) })}
+          onPress={() => attempt(playback.seek(savedSec))}
+        />
+      )}
+      <IconButton
+        icon="info"
+        tone="secondary"
+        label={t('nowPlaying:info.title')}
+        onPress={() => setShowsInfo(true)}
+      />
+      {showsInfo && <TrackInfo track={track} onClose={() => setShowsInfo(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { StarButton } from '../../components/controls/star-button';
+import type { LoadedItem } from '../../hooks/use-loaded-item';
+import type { TabStackRoutes } from '../../routes';
+import { artistText, titleOf } from '../../text/names';
+
+type DetailPage =
+  | { screen: 'Artist'; params: TabStackRoutes['Artist'] }
+  | { screen: 'Album'; params: TabStackRoutes['Album'] };
+
+interface TrackHeadingProps {
+  item: LoadedItem;
+  onOpen: (page: DetailPage) => void;
+}
+
+export function TrackHeading({ item: { label, track }, onOpen }: TrackHeadingProps): ReactElement {
+  const { t } = useTranslation('nowPlaying');
+  const artist = artistText(label.artistName);
+  const { artistKey, albumKey } = track ?? {};
+  return (
+    <View className="pl-6 pr-4">
+      <View className="flex-row items-center gap-2">
+        <AppText variant="title" numberOfLines={2} className="flex-1">
+          {titleOf(label)}
+        </AppText>
+        {track && <StarButton track={track} size={24} />}
+      </View>
+      <View className="-mt-2 flex-row items-center gap-2">
+        <PageLink
+          text={artist}
+          label={t('openArtist', { name: artist })}
+          onPress={
+            artistKey ? () => onOpen({ screen: 'Artist', params: { artistKey } }) : undefined
+          }
+        />
+        {label.albumTitle !== '' && (
+          <>
+            <View className="h-1 w-1 rounded-full bg-faint" />
+            <PageLink
+              text={label.albumTitle}
+              label={t('openAlbum', { name: label.albumTitle })}
+              onPress={
+                albumKey ? () => onOpen({ screen: 'Album', params: { albumKey } }) : undefined
+              }
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface PageLinkProps {
+  text: string;
+  label: string;
+  onPress: (() => void) | undefined;
+}
+
+function PageLink({ text, label, onPress }: PageLinkProps): ReactElement {
+  return (
+    <Pressable
+      role="link"
+      aria-label={label}
+      disabled={!onPress}
+      onPress={onPress}
+      className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
+    >
+      <AppText variant="body" numberOfLines={1}>
+        {text}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ListedEntry } from '@library-manager/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { DragList } from '../../components/lists/drag-list';
+import { SwipeRow } from '../../components/lists/swipe-row';
+import { TrackLine } from '../../components/lists/track-line';
+import { useStored } from '../../hooks/use-stored';
+import { offerUndo } from '../../stores/notices';
+import { useCore } from '../../stores/running-app';
+import { titleOf } from '../../text/names';
+
+interface EntriesEditorProps {
+  playlistId: string;
+  addSongs: ReactElement;
+}
+
+export function EntriesEditor({ playlistId, addSongs }: EntriesEditorProps): ReactElement {
+  const { t } = useTranslation('playlists');
+  const { playlists } = useCore();
+  const entries = useStored({
+    key: ['entries', playlistId],
+    topics: ['playlists', 'tracks'],
+    read: (core) => core.playlists.entries(playlistId),
+  });
+
+  async function remove(entry: ListedEntry, index: number): Promise<void> {
+    await playlists.removeEntry(playlistId, entry.entryId);
+    offerUndo(t('removed', { title: titleOf(entry) }), () =>
+      playlists.restoreEntry(playlistId, entry.trackId, index),
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-4 border-b border-line px-4 pb-3">
+        <AppText variant="small" className="flex-1">
+          {t('editHint')}
+        </AppText>
+        {addSongs}
+      </View>
+      {entries && (
+        <DragList
+          items={entries}
+          keyOf={({ entryId }) => entryId}
+          nameOf={titleOf}
+          move={({ entryId }, toIndex) => playlists.moveEntry(playlistId, entryId, toIndex)}
+          renderRow={(entry, index) => (
+            <SwipeRow label={t('remove')} onSwipe={() => remove(entry, index)}>
+              {(action) => <TrackLine track={entry} actions={[action]} />}
+            </SwipeRow>
+          )}
+        />
+      )}
+    </>
+  );
+}

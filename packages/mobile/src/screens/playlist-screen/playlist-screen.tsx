@@ -1,0 +1,74 @@
+import type { TrackList } from '@library-manager/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '../../components/blank-slate';
+import { Pill } from '../../components/controls/pill';
+import { Cover } from '../../components/cover';
+import { DETAIL_COVER_SIZE, DetailHeader } from '../../components/detail-header';
+import { SongList } from '../../components/lists/song-list';
+import { Page } from '../../components/page';
+import { useStored } from '../../hooks/use-stored';
+import type { TabScreenProps } from '../../routes';
+import { EntriesEditor } from './entries-editor';
+
+export function PlaylistScreen({ route, navigation }: TabScreenProps<'Playlist'>): ReactElement {
+  const { t } = useTranslation(['playlists', 'common', 'failures']);
+  const { playlistId } = route.params;
+  const [isEditing, setIsEditing] = useState(false);
+  const playlist = useStored({
+    key: ['playlist', playlistId],
+    topics: ['playlists', 'tracks'],
+    read: ({ playlists }) => playlists.find(playlistId),
+  });
+  if (!playlist) {
+    return (
+      <Page isPushed>
+        {playlist === null && <BlankSlate icon="list" text={t('failures:playlistGone')} />}
+      </Page>
+    );
+  }
+
+  const list: TrackList = { kind: 'playlist', playlistId };
+  const addSongs = (
+    <Pill
+      icon="plus"
+      label={t('addSongs')}
+      onPress={() => navigation.navigate('AddSongs', { playlistId })}
+    />
+  );
+  return (
+    <Page
+      isPushed
+      title={isEditing ? playlist.name : undefined}
+      actions={
+        <Pill
+          look="bare"
+          label={t(isEditing ? 'common:done' : 'common:edit')}
+          onPress={() => setIsEditing(!isEditing)}
+        />
+      }
+    >
+      {isEditing ? (
+        <EntriesEditor playlistId={playlistId} addSongs={addSongs} />
+      ) : (
+        <SongList
+          list={list}
+          header={
+            <DetailHeader
+              list={list}
+              cover={
+                <Cover artworkUrl={playlist.artworkUrl} size={DETAIL_COVER_SIZE} icon="list" />
+              }
+              title={playlist.name}
+            />
+          }
+          empty={
+            <BlankSlate icon="music" text={t('noTracks')}>
+              {addSongs}
+            </BlankSlate>
+          }
+        />
+      )}
+    </Page>
+  );
+}

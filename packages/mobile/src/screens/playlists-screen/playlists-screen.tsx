@@ -1,0 +1,94 @@
+import { IN_PROGRESS } from '@library-manager/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankSlate } from '../../components/blank-slate';
+import { IconButton } from '../../components/controls/icon-button';
+import { Pill } from '../../components/controls/pill';
+import { Cover } from '../../components/cover';
+import { CollectionRow, PlaylistLink } from '../../components/lists/collection-rows';
+import { ROW_COVER_SIZE } from '../../components/lists/list-row';
+import { Page } from '../../components/page';
+import { RuledLabel } from '../../components/ruled-label';
+import { NameSheet } from '../../components/sheets/name-sheet';
+import { trackSource } from '../../hooks/paged-sources';
+import { usePlaylistList } from '../../hooks/use-playlists';
+import { useStored } from '../../hooks/use-stored';
+import { useTabNavigation } from '../../hooks/use-tab-navigation';
+import { useCore } from '../../stores/running-app';
+import { dotted } from '../../text/names';
+import { PlaylistsEditor } from './playlists-editor';
+
+export function PlaylistsScreen(): ReactElement {
+  const { t } = useTranslation(['playlists', 'common']);
+  const core = useCore();
+  const playlists = usePlaylistList();
+  const [wantsToEdit, setWantsToEdit] = useState(false);
+  const [isNaming, setIsNaming] = useState(false);
+  const hasAny = playlists !== undefined && playlists.length > 0;
+  const isEditing = wantsToEdit && hasAny;
+
+  function beginNew(): void {
+    setWantsToEdit(false);
+    setIsNaming(true);
+  }
+
+  return (
+    <Page
+      title={t('common:tabs.Playlists')}
+      actions={
+        <>
+          {hasAny && (
+            <Pill
+              look="bare"
+              label={t(isEditing ? 'common:done' : 'common:edit')}
+              onPress={() => setWantsToEdit(!isEditing)}
+            />
+          )}
+          <IconButton icon="plus" size={24} label={t('new')} onPress={beginNew} />
+        </>
+      }
+    >
+      {isEditing ? (
+        <PlaylistsEditor playlists={playlists} header={<PinnedRows />} />
+      ) : (
+        <FlashList
+          data={playlists}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <PlaylistLink playlist={item} />}
+          ListHeaderComponent={PinnedRows}
+          ListEmptyComponent={
+            playlists && (
+              <BlankSlate icon="list" text={t('empty')}>
+                <Pill label={t('create')} onPress={beginNew} />
+              </BlankSlate>
+            )
+          }
+        />
+      )}
+      {isNaming && (
+        <NameSheet
+          save={(name) => core.playlists.create(name)}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+function PinnedRows(): ReactElement {
+  const { t } = useTranslation(['common', 'playlists']);
+  const navigation = useTabNavigation();
+  const count = useStored(trackSource(IN_PROGRESS).count);
+  return (
+    <>
+      <CollectionRow
+        title={t('inProgress')}
+        subtitle={dotted(t('playlists:smart'), count !== undefined && t('trackCount', { count }))}
+        leading={<Cover artworkUrl={null} size={ROW_COVER_SIZE} icon="bookmark" />}
+        onPress={() => navigation.navigate('InProgress')}
+      />
+      <RuledLabel text={t('playlists:yours')} />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Page } from '../../components/page';
+import { RuledLabel } from '../../components/ruled-label';
+import { APP_VERSION, SUPPORT_ADDRESS } from '../../services/app-info';
+import { usePreference } from '../../stores/core-stores';
+import { attempt, showNotice } from '../../stores/notices';
+import { useCore, useDevice } from '../../stores/running-app';
+import { DeleteAllCard } from './delete-all-card';
+import { ExportCard } from './export-card';
+import { OwnMusicCards } from './own-music-cards';
+import { ActionCard, FactCard, SwitchCard } from './setting-cards';
+import { SyncCard } from './sync-card';
+import { WeekStartCard } from './week-start-card';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { preferences } = useCore();
+  const { ownFiles } = useDevice();
+  const autoResume = usePreference('autoResume');
+
+  async function contact(): Promise<void> {
+    if (await isAvailableAsync()) {
+      await composeAsync({
+        recipients: [SUPPORT_ADDRESS],
+        subject: t('contactSubject', { version: APP_VERSION }),
+      });
+    } else {
+      showNotice({ text: t('noMailApp', { address: SUPPORT_ADDRESS }), isFailure: true });
+    }
+  }
+
+  return (
+    <Page title={t('common:tabs.Settings')}>
+      <ScrollView contentContainerClassName="pb-4">
+        <RuledLabel text={t('sections.listening')} />
+        <SwitchCard
+          icon="bookmark"
+          title={t('autoResume')}
+          help={t('autoResumeHelp')}
+          isOn={autoResume}
+          onChange={(isOn) => attempt(preferences.setAutoResume(isOn))}
+        />
+        <WeekStartCard />
+        {ownFiles && <OwnMusicCards ownFiles={ownFiles} />}
+        <RuledLabel text={t('sections.data')} />
+        <SyncCard />
+        <ExportCard />
+        <DeleteAllCard />
+        <RuledLabel text={t('sections.about')} />
+        <ActionCard
+          icon="mail"
+          title={t('contact')}
+          help={t('contactHelp', { address: SUPPORT_ADDRESS })}
+          onPress={() => attempt(contact())}
+        />
+        <FactCard icon="info" title={t('version')} value={APP_VERSION} />
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,30 @@
+import { systemClock } from '@library-manager/core';
+import { requireOptionalNativeModule } from 'expo';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { iCloudContainer } from './cloud/phone-clouds';
+import type { MusicService } from './music-service-types';
+import { findAppleArtwork } from './phone/apple-artwork';
+import { createAppleLibrary, type Connectivity } from './phone/apple-library';
+import { NATIVE_MODULE_NAME, type AppleMusicModule } from './phone/native-module';
+import { SystemPlayer } from './phone/system-player';
+import { openExpoGoSamples } from './samples/expo-go-samples';
+
+const connectivity: Connectivity = {
+  isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
+  onChange(listener) {
+    const subscription = addNetworkStateListener(listener);
+    return () => subscription.remove();
+  },
+};
+
+export async function openMusicService(): Promise<MusicService> {
+  const native = requireOptionalNativeModule<AppleMusicModule>(NATIVE_MODULE_NAME);
+  if (!native) return openExpoGoSamples();
+  return {
+    origin: 'appleMusic',
+    source: createAppleLibrary(native, connectivity, systemClock),
+    player: new SystemPlayer(native, systemClock),
+    cloud: iCloudContainer(native),
+    findArtwork: (artworkUrl, pixels) => findAppleArtwork(native, artworkUrl, pixels),
+  };
+}

@@ -1,0 +1,87 @@
+import type { Motion, RepeatMode } from '@library-manager/core';
+
+// What `modules/phone-music` declares. A test compares these types with the Swift and Kotlin.
+
+export const NATIVE_MODULE_NAME = 'PhoneMusic';
+
+/** Missing text is empty, a missing number is 0, and a missing id is "0". */
+interface NativeSong {
+  id: string;
+  title: string;
+  artistName: string;
+  artistId: string;
+  albumTitle: string;
+  albumId: string;
+  albumArtistName: string;
+  genre: string;
+  year: number;
+}
+
+export interface AppleSong extends NativeSong {
+  durationSec: number;
+  discNumber: number;
+  trackNumber: number;
+  storeId: string;
+  lastPlayedMs: number;
+  playCount: number;
+}
+
+export interface AndroidSong extends NativeSong {
+  durationMs: number;
+  /** 2003 is the third track of the second disc. */
+  discAndTrack: number;
+}
+
+export interface SongPage<Song> {
+  songs: Song[];
+  total: number;
+}
+
+export interface ApplePlayerReading {
+  state: Motion;
+  positionSec: number;
+  repeat: RepeatMode;
+  /** −1 when the player does not say. */
+  queueIndex: number;
+  song: AppleSong | null;
+}
+
+export type AppleAuthorization = 'notDetermined' | 'denied' | 'restricted' | 'authorized';
+
+export interface NativeSongs<Song, EventName> {
+  startWatching(): Promise<void>;
+  getRevision(): Promise<string>;
+  listSongs(offset: number, limit: number): Promise<SongPage<Song>>;
+  findSongs(ids: string[]): Promise<Song[]>;
+  addListener(event: EventName, listener: () => void): { remove(): void };
+}
+
+export type AppleEvent = 'onLibraryChange' | 'onPlayerChange';
+
+export interface AppleMusicModule extends NativeSongs<AppleSong, AppleEvent> {
+  getAuthorization(): Promise<AppleAuthorization>;
+  requestAuthorization(): Promise<AppleAuthorization>;
+  canPlayCatalog(): Promise<boolean>;
+  listSongsPlayedSince(sinceMs: number): Promise<AppleSong[]>;
+  saveArtwork(id: string, pixels: number, file: string): Promise<boolean>;
+  /** Resolves with the ids that were found and queued. */
+  setQueue(ids: string[]): Promise<string[]>;
+  appendToQueue(ids: string[]): Promise<string[]>;
+  prepare(): Promise<void>;
+  play(): Promise<void>;
+  pause(): Promise<void>;
+  stop(): Promise<void>;
+  seek(seconds: number): Promise<void>;
+  skipToNext(): Promise<void>;
+  skipToPrevious(): Promise<void>;
+  setRepeat(mode: RepeatMode): Promise<void>;
+  readPlayer(): Promise<ApplePlayerReading>;
+  findCloudFolder(): Promise<string | null>;
+  downloadCloudFile(file: string): Promise<void>;
+}
+
+export type AndroidEvent = 'onLibraryChange';
+
+export interface AndroidMusicModule extends NativeSongs<AndroidSong, AndroidEvent> {
+  getDocumentName(uri: string): Promise<string | null>;
+}

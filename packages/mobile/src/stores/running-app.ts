@@ -1,0 +1,24 @@
+import type { Core } from '@library-manager/core';
+import { createContext, use } from 'react';
+import type { Device } from '../services/music-service-types';
+
+export interface RunningApp {
+  core: Core;
+  device: Device;
+}
+
+export const RunningAppContext = createContext<RunningApp | null>(null);
+
+function useRunningApp(): RunningApp {
+  const app = use(RunningAppContext);
+  if (app === null) throw new Error('The core is used outside of RunningAppContext');
+  return app;
+}
+
+export function useCore(): Core {
+  return useRunningApp().core;
+}
+
+export function useDevice(): Device {
+  return useRunningApp().device;
+}

@@ -1,0 +1,24 @@
+import type { TrackList } from '@library-manager/core';
+import { create } from 'zustand';
+
+/** A row of a list. Playing it queues the list from there. */
+export interface ListPlace {
+  list: TrackList;
+  from: { trackId: string; index: number };
+}
+
+type SongSheet =
+  | { kind: 'menu'; place: ListPlace }
+  | { kind: 'addToPlaylist'; trackId: string }
+  | { kind: 'newPlaylist'; trackId: string };
+
+/** The sheets that any song row can open. They are drawn once, above the navigator. */
+export const useSongSheet = create<{ sheet: SongSheet | null }>(() => ({ sheet: null }));
+
+export function showSongSheet(sheet: SongSheet): void {
+  useSongSheet.setState({ sheet });
+}
+
+export function closeSongSheet(): void {
+  useSongSheet.setState({ sheet: null });
+}

@@ -1,0 +1,29 @@
+import { getLocales } from 'expo-localization';
+
+const STYLES = {
+  time: { timeStyle: 'short' },
+  dateTime: { dateStyle: 'medium', timeStyle: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  dayNumber: { day: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  year: { year: 'numeric' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof STYLES;
+
+// Making a formatter is slow, and a list formats a date for every row.
+const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
+
+/** In the phone's locale. */
+export function dateText(instant: number, style: DateStyle): string {
+  const formatter =
+    formatters.get(style) ?? new Intl.DateTimeFormat(getLocales()[0].languageTag, STYLES[style]);
+  formatters.set(style, formatter);
+  return formatter.format(instant);
+}

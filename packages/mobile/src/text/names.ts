@@ -1,0 +1,21 @@
+import { i18n } from './translations';
+
+export function titleOf({ title }: { title: string }): string {
+  return title || i18n.t('untitled');
+}
+
+/** Null stands for the many artists of a compilation. */
+export function artistText(name: string | null): string {
+  return name === null ? i18n.t('variousArtists') : name || i18n.t('unknownArtist');
+}
+
+/** "Tin Orchard · 3 plays". */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  const [head = '', ...rest] = parts.filter((part): part is string => Boolean(part));
+  return rest.reduce((first, second) => i18n.t('pair', { first, second }), head);
+}
+
+/** For screen readers, which pause at a comma. */
+export function spoken(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
