@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const BUNDLE_ID = process.env.APP_BUNDLE_ID ?? 'app.librarymanager';
@@ -28,7 +29,7 @@ const config: ExpoConfig = {
     entitlements: process.env.APP_ICLOUD === 'off' ? {} : ICLOUD_ENTITLEMENTS,
     infoPlist: {
       NSAppleMusicUsageDescription:
-        'Library Manager plays your music and remembers where you stopped. Nothing leaves your phone.',
+        'Library Manager plays your music and remembers where you stopped. It has no account and no server.',
       ITSAppUsesNonExemptEncryption: false,
     },
   },
@@ -57,4 +58,8 @@ const config: ExpoConfig = {
   extra: { supportAddress: SUPPORT_ADDRESS },
 };
 
-export default config;
+// expo-audio asks for background audio on both phones, but on iOS the Music app does the playing.
+export default withInfoPlist(config, (mod) => {
+  delete mod.modResults.UIBackgroundModes;
+  return mod;
+});

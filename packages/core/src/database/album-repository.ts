@@ -31,7 +31,7 @@ export class AlbumRepository {
   async rebuild(): Promise<void> {
     const albums = await this.db.all<AlbumSummary>(sql`
       SELECT album_key AS albumKey, max(album_title) AS title,
-        coalesce(max(album_artist), iif(min(artist_key) = max(artist_key), max(artist_name), NULL))
+        coalesce(max(album_artist), iif(min(artist_key) = max(artist_key), min(artist_name), NULL))
           AS artistName,
         max(artwork_url) AS artworkUrl, max(year) AS year, count(*) AS trackCount
       FROM track_cache WHERE available AND album_key IS NOT NULL GROUP BY album_key`);

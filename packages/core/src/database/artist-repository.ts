@@ -7,7 +7,7 @@ import { bestMatchingRefs, matchingRefs, paged } from './search-query';
 const ARTISTS = sql`FROM artists WHERE true`;
 const BY_NAME = sql`SELECT ref FROM artists ORDER BY search_text`;
 const FROM_TRACKS = sql`
-  SELECT artist_key AS artistKey, max(artist_name) AS name, max(artwork_url) AS artworkUrl,
+  SELECT artist_key AS artistKey, min(artist_name) AS name, max(artwork_url) AS artworkUrl,
     sum(available) AS trackCount
   FROM track_cache`;
 

@@ -6,6 +6,7 @@ export const SERVICE_TIMEOUT_MS = 8000;
 
 export const systemClock: Clock = {
   now: () => Date.now(),
+  uptimeMs: () => performance.now(),
   after(delayMs, task) {
     const timer = setTimeout(task, delayMs);
     return () => clearTimeout(timer);

@@ -30,8 +30,9 @@ const NOTHING_NEW: Account = { matched: [], completed: [], missing: 0 };
 /** Sets the plays that the service has newly shown for one track against those the app saw. */
 export function accountForPlays(change: ServiceChange): Account {
   const { before, playedAt, playCount } = change;
+  // A pass can end before it starts, if the clock was set back during it.
   const passes = change.passes.filter(
-    ({ startedAt }) => startedAt <= secondsAfter(playedAt, SAME_MOMENT_SEC),
+    ({ startedAt, until }) => Math.min(startedAt, until) <= secondsAfter(playedAt, SAME_MOMENT_SEC),
   );
   if (playCount !== null && before.playCount !== null) {
     return accountByCount(playCount - before.playCount, playedAt, passes);

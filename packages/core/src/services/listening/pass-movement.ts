@@ -81,7 +81,7 @@ export function isSamePassOnReturn(
   if (!couldWrap || !from.playing || !to.playing) return true;
   const offLapSec = (secondsBetween(from.at, to.at) - moved) % pass.durationSec;
   const fitsWholeLaps = Math.min(offLapSec, pass.durationSec - offLapSec) <= WRAP_MATCH_SEC;
-  return moved >= 0 && !fitsWholeLaps;
+  return moved >= 0 && !(to.onRepeat && fitsWholeLaps);
 }
 
 function hadTimeToWrap(pass: Pass, from: Spot, to: Spot): boolean {

@@ -45,6 +45,11 @@ export class ReadingFilter {
     this.doubt = null;
   }
 
+  shiftClock(byMs: number): void {
+    this.anchor = this.anchor && { ...this.anchor, at: this.anchor.at + byMs };
+    this.doubt = null;
+  }
+
   judge(reading: PlayerState, at: Instant): Sighting {
     const { trackId, queueIndex } = reading;
     const playing = reading.state === 'playing';

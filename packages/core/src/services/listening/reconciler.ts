@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import type { Repositories } from '../../database/repositories';
 import { inBatches } from '../../support/collections';
 import { secondsAfter, secondsBetween } from '../../support/time';
@@ -47,6 +47,10 @@ export class Reconciler {
     const now = clock.now();
     const stored = await storage.read(({ state }) => state.get('lastReconciledAt', 'importFloor'));
     const lastRun = Math.min(stored.lastReconciledAt ?? stored.importFloor ?? now, now);
+    if ((stored.importFloor ?? now) > now + millisecondsInMinute) {
+      // The clock has been set back past the floor, which would now shut out every new play.
+      await storage.write([], ({ state }) => state.set({ importFloor: now - LOOK_BACK_MS }));
+    }
     const records = await this.library.getRecentlyPlayed(lastRun - LOOK_BACK_MS);
 
     for (const batch of inBatches(records, BATCH_TRACKS)) {

@@ -78,6 +78,11 @@ export class SessionTracker {
     if (this.pass) this.setPass({ ...this.pass, positionSec, endedAt: at });
   }
 
+  /** The phone's clock was set. No listening time passed with it. */
+  shiftClock(byMs: number): void {
+    this.spot = this.spot && { ...this.spot, at: this.spot.at + byMs };
+  }
+
   /** Keeps the open pass from putting a dismissed track back. */
   holdDismissal(trackId: string, dismissed: boolean): void {
     if (this.pass?.trackId === trackId) this.pass = { ...this.pass, dismissed };

@@ -8,8 +8,8 @@ import type { SessionTracker } from '../listening/session-tracker';
 import type { Preferences } from '../settings/preferences';
 
 const MOST_READINGS = 4;
-/** A longer silence than this means that the app was suspended without being told. */
-const SUSPENDED_AFTER_SEC = 10;
+const SUSPENDED_AFTER_MS = 10_000;
+const CLOCK_DRIFT_MS = 2000;
 const SETTLE_WITHIN_SEC = 5;
 const JUST_STARTED_SEC = 5;
 const NO_LABEL: TrackLabel = { title: '', artistName: '', albumTitle: '' };
@@ -24,7 +24,7 @@ export interface Observation {
 /** Reads the player for the tracker, and auto-resumes the starts that the app did not make. */
 export class PlayerWatcher {
   private readonly filter = new ReadingFilter();
-  private lastReadAt: Instant = 0;
+  private lastRead = { at: 0, uptimeMs: 0 };
   private away: { firstLookAt: Instant | null } | null = null;
   /** A track whose starting place the app has already chosen. */
   private placedTrackId: string | null = null;
@@ -47,8 +47,7 @@ export class PlayerWatcher {
 
   /** The app has just sent the player here. */
   expect(trackId: string, positionSec: number): void {
-    this.lastReadAt = this.context.clock.now();
-    this.filter.expect(trackId, positionSec, this.lastReadAt);
+    this.filter.expect(trackId, positionSec, this.stamp());
     this.tracker.jumpTo(trackId, positionSec);
     this.placedTrackId = trackId;
   }
@@ -67,7 +66,7 @@ export class PlayerWatcher {
    */
   async observe(insist: boolean): Promise<Observation | null> {
     const now = this.context.clock.now();
-    if (!this.away && secondsBetween(this.lastReadAt, now) > SUSPENDED_AFTER_SEC) this.lookAway();
+    if (!this.away) this.accountForSilence();
     const { reading, sighting } = await this.read(insist || this.away !== null);
     await this.ensureKnown(sighting, reading.label ?? NO_LABEL);
     if (!this.away) return { reading, sighting: await this.follow(sighting), returned: false };
@@ -81,11 +80,29 @@ export class PlayerWatcher {
     return { reading, sighting, returned: true };
   }
 
+  private stamp(): Instant {
+    const { clock } = this.context;
+    this.lastRead = { at: clock.now(), uptimeMs: clock.uptimeMs() };
+    return this.lastRead.at;
+  }
+
+  /** Tells a clock that was set from an app that was suspended without warning. */
+  private accountForSilence(): void {
+    const { clock } = this.context;
+    const passedMs = clock.uptimeMs() - this.lastRead.uptimeMs;
+    const jumpMs = Math.round(clock.now() - this.lastRead.at - passedMs);
+    if (Math.abs(jumpMs) > CLOCK_DRIFT_MS) {
+      this.tracker.shiftClock(jumpMs);
+      this.filter.shiftClock(jumpMs);
+      this.stamp();
+    }
+    if (passedMs > SUSPENDED_AFTER_MS) this.lookAway();
+  }
+
   private async read(untilTrusted: boolean): Promise<Omit<Observation, 'returned'>> {
     for (let attempt = 1; ; attempt += 1) {
       const reading = await this.player.getState();
-      this.lastReadAt = this.context.clock.now();
-      const sighting = this.filter.judge(reading, this.lastReadAt);
+      const sighting = this.filter.judge(reading, this.stamp());
       if (sighting.trusted || !untilTrusted || attempt === MOST_READINGS) {
         return { reading, sighting };
       }
@@ -112,7 +129,7 @@ export class PlayerWatcher {
     await this.player.seek(positionSec);
     this.expect(trackId, positionSec);
     this.context.events.emit('autoResumed', { trackId, positionSec });
-    return { ...sighting, positionSec, at: this.lastReadAt, trusted: false };
+    return { ...sighting, positionSec, at: this.lastRead.at, trusted: false };
   }
 
   /** The Music app can play a track before the mirror has reached it. */

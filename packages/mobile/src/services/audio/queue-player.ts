@@ -22,6 +22,7 @@ export type AudioOutput = Pick<
   | 'paused'
   | 'currentStatus'
   | 'setActiveForLockScreen'
+  | 'updateLockScreenMetadata'
 >;
 
 export interface PlayableFile {
@@ -45,6 +46,8 @@ export class QueuePlayer implements Player {
   private repeat: RepeatMode = 'off';
   /** While a file loads, the output's figures belong to no track, so the last ones stand. */
   private loading: { superseded: AbortController; shown: PlayerState } | null = null;
+  private wantsSound = false;
+  private holdsLockScreen = false;
   private readonly listeners = new Set<(event: PlayerEvent) => void>();
 
   constructor(
@@ -65,6 +68,7 @@ export class QueuePlayer implements Player {
   }
 
   async play(id: string, { startSec, upcoming, signal }: StartOptions): Promise<void> {
+    this.wantsSound = true;
     await this.load([id, ...upcoming], 0, startSec, signal);
   }
 
@@ -79,10 +83,12 @@ export class QueuePlayer implements Player {
   }
 
   async pause(): Promise<void> {
+    this.wantsSound = false;
     this.output.pause();
   }
 
   async unpause(): Promise<void> {
+    this.wantsSound = true;
     if (this.index !== null) this.output.play();
   }
 
@@ -92,6 +98,7 @@ export class QueuePlayer implements Player {
     this.index = null;
     this.output.pause();
     this.output.setActiveForLockScreen(false);
+    this.holdsLockScreen = false;
     this.emit({ kind: 'changed' });
   }
 
@@ -133,14 +140,19 @@ export class QueuePlayer implements Player {
         queueIndex,
       };
     }
-    // Android says "paused" while it buffers, and a browser says "not playing" until sound comes.
-    const { playing, currentTime: positionSec, duration: durationSec } = this.output.currentStatus;
-    const state = playing || !this.output.paused ? 'playing' : 'paused';
+    const {
+      isBuffering,
+      currentTime: positionSec,
+      duration: durationSec,
+    } = this.output.currentStatus;
+    // Android says "paused" while it buffers, as it does just after a seek.
+    const state = (isBuffering ? this.wantsSound : !this.output.paused) ? 'playing' : 'paused';
     return { trackId, state, positionSec, durationSec, repeat, queueIndex };
   }
 
   /** Never rejects: a file that fails is reported, and the one after it is tried. */
   private async advanceTo(first: number): Promise<void> {
+    this.wantsSound = true;
     for (let step = first; step < first + MOST_FAILURES; step += 1) {
       const index = this.repeat === 'all' ? step % this.queue.length : step;
       const trackId = this.queue[index];
@@ -173,15 +185,22 @@ export class QueuePlayer implements Player {
       if (!isWanted()) return;
       this.queue = queue;
       this.index = index;
-      this.output.play();
-      const { title, artistName: artist, albumTitle } = record;
-      this.output.setActiveForLockScreen(true, { title, artist, albumTitle });
+      if (this.wantsSound) this.output.play();
+      this.showOnLockScreen(record);
     } catch (error) {
       if (isWanted()) throw error;
     } finally {
       if (!superseded.signal.aborted) this.loading = null;
     }
     this.emit({ kind: 'changed' });
+  }
+
+  /** Taking the lock screen again would rebuild Android's media session for every track. */
+  private showOnLockScreen({ title, artistName: artist, albumTitle }: TrackRecord): void {
+    const metadata = { title, artist, albumTitle };
+    if (this.holdsLockScreen) this.output.updateLockScreenMetadata(metadata);
+    else this.output.setActiveForLockScreen(true, metadata);
+    this.holdsLockScreen = true;
   }
 
   private async open(uri: string, superseded: AbortSignal): Promise<void> {

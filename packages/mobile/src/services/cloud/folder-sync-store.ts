@@ -21,7 +21,8 @@ export class FolderSyncStore implements SyncStore {
 
   async list(): Promise<CloudFile[]> {
     const files = this.folder.list().filter((entry) => entry instanceof File);
-    return Promise.all(files.map((file) => this.describe(file)));
+    const named = await Promise.all(files.map((file) => this.describe(file)));
+    return named.flatMap((file) => file ?? []);
   }
 
   async read(name: string): Promise<string> {
@@ -38,13 +39,16 @@ export class FolderSyncStore implements SyncStore {
     this.fileNamed(name).delete();
   }
 
-  private async describe(file: File): Promise<CloudFile> {
+  /** Null for the listener's other files, whose sizes would cost a query each on Android. */
+  private async describe(file: File): Promise<CloudFile | null> {
     const listedName = (await this.habits.nameOf?.(file)) ?? file.name;
     const [, awaitedName] = PLACEHOLDER.exec(listedName) ?? [];
     const name = awaitedName ?? listedName;
+    if (!name.endsWith('.json')) return null;
     this.listed.set(name, file);
     if (awaitedName === undefined) return { name, sizeBytes: file.size };
-    await this.habits.download?.(new File(this.folder, name).uri);
+    // If the request fails, the file shows as not downloaded and is asked for again.
+    await Promise.allSettled([this.habits.download?.(new File(this.folder, name).uri)]);
     return { name, sizeBytes: null };
   }
 

@@ -1,0 +1,51 @@
+const expoPreset = require('jest-expo/ios/jest-preset');
+
+const COMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@expo',
+  'expo',
+  'nativewind',
+  'react-error-boundary',
+  'sql-template-tag',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`node_modules/(?!${COMPILED_PACKAGES.join('|')})`];
+const modulePathIgnorePatterns = ['<rootDir>/.cache', '<rootDir>/dist'];
+const babel = ['babel-jest', { presets: ['babel-preset-expo'], caller: { platform: 'ios' } }];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'core',
+      testMatch: ['<rootDir>/{packages/core/tests,tests}/*.test.ts'],
+      testEnvironment: '<rootDir>/tests/support/zoned-environment.js',
+      setupFiles: ['<rootDir>/tests/support/seed-properties.ts'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+      transformIgnorePatterns,
+      modulePathIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/packages/mobile/tests/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/packages/mobile/tests/support/mock-platform.ts'],
+      transform: { ...expoPreset.transform, '\\.[jt]sx?$': babel },
+      transformIgnorePatterns,
+      modulePathIgnorePatterns,
+    },
+  ],
+};

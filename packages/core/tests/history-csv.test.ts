@@ -1,0 +1,51 @@
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { writeHistoryCsv } from '../src';
+import { historyOf, listen, openPhone, song } from './support/phones';
+
+async function exportOf(phone) {
+  const chunks = [];
+  await writeHistoryCsv(phone.core.storage, (chunk) => void chunks.push(chunk));
+  const text = chunks.map((chunk) => chunk.text).join('');
+  return { chunks, text, rows: parse(Buffer.from(text), { bom: true, columns: true }) };
+}
+
+afterEach(() => setTimeZone('UTC'));
+
+test('a session is one row, with its times in the phone’s offset', async () => {
+  setTimeZone('Asia/Kolkata');
+  const phone = await openPhone();
+  await listen(phone, 'a', 100);
+  expect((await exportOf(phone)).text).toBe(
+    '\ufefftitle,artist,album,started_at,ended_at,seconds_heard,fraction,counted,source\r\n' +
+      'Song a,Artist a,Album,2027-01-06T17:30:00+05:30,2027-01-06T17:31:40+05:30,100,0.5,true,live\r\n',
+  );
+});
+
+test('any title reads back in another reader, and none can start a formula', async () => {
+  const title = fc
+    .string({ unit: fc.constantFrom(...'=+-@",;\n\r aé伝🎵') })
+    .map((text) => text.trim());
+  await fc.assert(
+    fc.asyncProperty(title, async (text) => {
+      const phone = await openPhone({ records: [song('a', { title: text })] });
+      await listen(phone, 'a', 1);
+      expect((await exportOf(phone)).rows).toMatchObject([
+        { title: /^[=+\-@]/.test(text) ? `'${text}` : text },
+      ]);
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test('a long history is written in chunks, with progress', async () => {
+  const phone = await openPhone();
+  await listen(phone, 'a', 1);
+  const [session] = await historyOf(phone);
+  const copies = Array.from({ length: 2999 }, (_, index) => ({ ...session, id: `copy${index}` }));
+  await phone.core.storage.write([], ({ sessions }) => sessions.add(copies));
+
+  const { chunks, rows } = await exportOf(phone);
+  expect(rows).toHaveLength(3000);
+  expect(chunks.map(({ progress }) => Math.round(progress * 3))).toEqual([0, 1, 2, 3]);
+});

@@ -1,0 +1,243 @@
+import { runShortcut } from '../src';
+import { historyOf, idsOf, listen, openPhone, song, songs, tracksOf } from './support/phones';
+
+const SONGS = { kind: 'songs', order: 'title' };
+const IN_PROGRESS = { kind: 'inProgress' };
+
+function playing(phone) {
+  const { trackId, state, positionSec } = phone.player.trueState();
+  return { trackId, state, positionSec };
+}
+
+function tap(phone, trackId, index = 0, list = SONGS) {
+  return phone.core.playback.play({ list, from: { trackId, index } });
+}
+
+test('Shuffle covers a list far longer than the window, each track once', async () => {
+  const records = songs(650).map((record) => ({ ...record, durationSec: 4 }));
+  const phone = await openPhone({ records });
+  await phone.core.playback.play({ list: SONGS, shuffle: true });
+  await phone.wait(650 * 4 + 1);
+
+  const played = phone.player.passes.map(({ trackId }) => trackId);
+  expect(played).not.toEqual(records.map(({ id }) => id));
+  expect([...played].sort()).toEqual(records.map(({ id }) => id));
+  expect(playing(phone).state).toBe('stopped');
+});
+
+test('turning shuffle on and off keeps the track, its place and its session', async () => {
+  const phone = await openPhone({ records: songs(30) });
+  await tap(phone, 's0010', 10);
+  await phone.wait(20);
+  await phone.core.playback.setShuffled(true);
+  await phone.wait(20);
+  await phone.core.playback.setShuffled(false);
+  expect(playing(phone)).toMatchObject({ trackId: 's0010', positionSec: 40 });
+  expect(await historyOf(phone)).toMatchObject([{ heardSec: 40 }]);
+
+  await phone.core.playback.next();
+  expect(playing(phone).trackId).toBe('s0011');
+});
+
+test('repeat-all comes round to the top of the list, and stops doing so when turned off', async () => {
+  const phone = await openPhone();
+  await tap(phone, 'c', 2);
+  await phone.core.playback.setRepeat('all');
+  await phone.wait(200 * 3 + 1);
+  await phone.core.playback.setRepeat('off');
+  await phone.wait(200 * 4);
+  expect(phone.player.passes.map(({ trackId }) => trackId).join('')).toBe('cdabcd');
+});
+
+test('Previous restarts after 3 s, as a new session, and goes back before that', async () => {
+  const phone = await openPhone();
+  await tap(phone, 'c', 2);
+  await phone.wait(4);
+  await phone.core.playback.previous();
+  expect(playing(phone)).toMatchObject({ trackId: 'c', positionSec: 0 });
+  expect(await historyOf(phone)).toHaveLength(2);
+
+  await phone.wait(3);
+  await phone.core.playback.previous();
+  expect(playing(phone)).toMatchObject({ trackId: 'b', positionSec: 0 });
+});
+
+test('a tap on the second copy of a track goes on from that copy', async () => {
+  const phone = await openPhone();
+  const playlistId = await phone.core.playlists.create('Twice', ['a', 'b', 'a', 'c']);
+  await tap(phone, 'a', 2, { kind: 'playlist', playlistId });
+  await phone.core.playback.next();
+  expect(playing(phone).trackId).toBe('c');
+});
+
+test('rapid taps end on the last, and record no other', async () => {
+  const phone = await openPhone();
+  const first = tap(phone, 'a', 0);
+  await Promise.race([first, Promise.resolve()]);
+  await Promise.all([first, tap(phone, 'b', 1), tap(phone, 'd', 3), tap(phone, 'c', 2)]);
+  await phone.wait(3);
+  expect(playing(phone).trackId).toBe('c');
+  expect(await historyOf(phone)).toMatchObject([{ trackId: 'c' }]);
+});
+
+test('a tap that is overtaken inside the player records nothing', async () => {
+  const phone = await openPhone();
+  const play = phone.player.play.bind(phone.player);
+  let overtaking;
+  jest.spyOn(phone.player, 'play').mockImplementationOnce(async (...call) => {
+    await play(...call);
+    overtaking = tap(phone, 'b', 1);
+  });
+  await tap(phone, 'a', 0);
+  await overtaking;
+  expect(await historyOf(phone)).toMatchObject([{ trackId: 'b' }]);
+});
+
+test('a track that fails to start says so, keeps its place, and the queue moves on', async () => {
+  const phone = await openPhone();
+  await listen(phone, 'a', 100);
+  phone.player.unplayable.add('a');
+  await tap(phone, 'a');
+  await phone.wait(2);
+
+  expect(playing(phone).trackId).toBe('b');
+  expect(phone.problems).toMatchObject([{ kind: 'trackFailed', title: 'Song a' }]);
+  expect(await tracksOf(phone, IN_PROGRESS)).toMatchObject([
+    { place: { positionSec: 100 }, available: true },
+  ]);
+});
+
+test('unavailable tracks stay in a playlist and are skipped', async () => {
+  const phone = await openPhone();
+  const list = {
+    kind: 'playlist',
+    playlistId: await phone.core.playlists.create('P', ['a', 'b', 'c']),
+  };
+  phone.library.setRecords([song('b'), song('d')]);
+  await phone.core.mirror.refresh();
+  await phone.core.playback.play({ list });
+  await phone.wait(300);
+
+  expect((await tracksOf(phone, list)).map(({ available }) => available)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+  expect(phone.player.passes.map(({ trackId }) => trackId)).toEqual(['b']);
+  expect(phone.problems).toEqual([]);
+});
+
+test('after a relaunch the last track waits at its place, with its queue', async () => {
+  const phone = await openPhone();
+  await tap(phone, 'b', 1);
+  await phone.wait(30);
+  await phone.background();
+  phone.kill();
+  await phone.player.stop();
+  await phone.foreground();
+  await phone.wait(5);
+
+  expect(phone.core.playback.status.getState()).toMatchObject({
+    trackId: 'b',
+    state: 'paused',
+    positionSec: 30,
+  });
+  expect(playing(phone).state).toBe('stopped');
+  await phone.core.playback.toggle();
+  expect(playing(phone)).toEqual({ trackId: 'b', state: 'playing', positionSec: 30 });
+  await phone.core.playback.next();
+  expect(playing(phone).trackId).toBe('c');
+});
+
+test('a two-hour set left at 21% is not in progress, but is not lost either', async () => {
+  const phone = await openPhone({ records: [song('set', { durationSec: 7200 })] });
+  await listen(phone, 'set', 1500);
+  expect(await idsOf(phone, IN_PROGRESS)).toEqual([]);
+
+  await listen(phone, 'set', 40);
+  expect(phone.player.passes.at(-1).furthestSec).toBe(40);
+  await phone.core.playback.playTrack('set', 'resume');
+  expect(playing(phone).positionSec).toBe(1500);
+});
+
+test('scrubbing away and back within a stray start puts the old place back', async () => {
+  const phone = await openPhone();
+  await listen(phone, 'a', 100);
+  await phone.core.playback.playTrack('a', 'fromStart');
+  await phone.core.playback.seek(30);
+  await phone.core.playback.seek(2);
+  await phone.core.playback.next();
+  expect(await tracksOf(phone, IN_PROGRESS)).toMatchObject([{ place: { positionSec: 100 } }]);
+});
+
+test('undoing a dismissal puts the track back where it was in the list', async () => {
+  const phone = await openPhone();
+  await listen(phone, 'a', 100);
+  await listen(phone, 'b', 100);
+  await phone.core.inProgress.dismiss('a');
+  await phone.wait(5);
+  await phone.core.inProgress.undoDismiss('a');
+  expect(await idsOf(phone, IN_PROGRESS)).toEqual(['b', 'a']);
+});
+
+test('an item that cannot be identified is shown, and not recorded', async () => {
+  const phone = await openPhone();
+  const label = { title: 'Radio', artistName: 'Someone', albumTitle: '' };
+  const reading = {
+    trackId: null,
+    label,
+    state: 'playing',
+    positionSec: 9,
+    durationSec: 99,
+    repeat: 'off',
+    queueIndex: 0,
+  };
+  jest.spyOn(phone.player, 'getState').mockResolvedValue(reading);
+  await phone.wait(60);
+  expect(phone.core.playback.status.getState()).toMatchObject({
+    unidentified: label,
+    state: 'playing',
+  });
+  expect(await historyOf(phone)).toEqual([]);
+});
+
+test('a deleted history row does not come back when its date arrives late', async () => {
+  const phone = await openPhone({ service: { lagSec: 900 } });
+  await phone.core.playback.playTrack('a');
+  await phone.wait(201);
+  await phone.core.history.remove((await historyOf(phone))[0].id);
+  await phone.background();
+  await phone.wait(3600);
+  await phone.foreground();
+  expect(await historyOf(phone)).toEqual([]);
+});
+
+test('a count that leaps is believed only as far as the time away allows', async () => {
+  const phone = await openPhone();
+  await phone.wait(1);
+  await phone.background();
+  await phone.wait(599);
+  const lastPlayedDate = new Date(phone.clock.now()).toISOString();
+  phone.library.setRecords([song('a', { playCount: 40, lastPlayedDate })]);
+  await phone.foreground();
+  expect(await historyOf(phone)).toHaveLength(3);
+
+  await phone.background();
+  await phone.wait(600);
+  phone.library.setRecords([song('a', { playCount: 2, lastPlayedDate })]);
+  await phone.foreground();
+  expect(await historyOf(phone)).toHaveLength(3);
+});
+
+test('shortcuts play what they name, and say when there is nothing', async () => {
+  const phone = await openPhone();
+  expect(await runShortcut('resume', phone.core)).toBe(false);
+  expect(await runShortcut('shuffle-favourites', phone.core)).toBe(false);
+
+  await listen(phone, 'b', 100);
+  await phone.core.favourites.star('d');
+  expect(await runShortcut('resume', phone.core)).toBe(true);
+  expect(playing(phone)).toMatchObject({ trackId: 'b', positionSec: 97 });
+  expect(await runShortcut('shuffle-favourites', phone.core)).toBe(true);
+  expect(playing(phone).trackId).toBe('d');
+});

@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+import { idsOf, openPhone } from './support/phones';
+
+test('any run of edits leaves the order of a plain array, at positions 0 to n − 1', async () => {
+  const edit = fc.tuple(
+    fc.constantFrom('add', 'move', 'remove', 'removeAndUndo'),
+    fc.nat(),
+    fc.nat(),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(edit, { maxLength: 25, size: 'max' }), async (edits) => {
+      const phone = await openPhone();
+      const { playlists } = phone.core;
+      const id = await playlists.create('P');
+      const expected = [];
+      for (const [kind, first, second] of edits) {
+        const [from, to] = [first % expected.length, second % expected.length];
+        const entry = (await playlists.entries(id))[from];
+        if (kind === 'add' || !entry) {
+          const added = ['abcd'[first % 4], 'abcd'[second % 4]];
+          await playlists.addTracks(id, added);
+          expected.push(...added);
+        } else if (kind === 'move') {
+          await playlists.moveEntry(id, entry.entryId, to);
+          expected.splice(to, 0, ...expected.splice(from, 1));
+        } else {
+          await playlists.removeEntry(id, entry.entryId);
+          if (kind === 'remove') expected.splice(from, 1);
+          else await playlists.restoreEntry(id, entry.trackId, from);
+        }
+      }
+      expect(await idsOf(phone, { kind: 'playlist', playlistId: id })).toEqual(expected);
+      const rows = await phone.driver.all('SELECT position FROM playlist_entries ORDER BY 1', []);
+      expect(rows.map(({ position }) => position)).toEqual([...expected.keys()]);
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test('an add that would pass 5,000 is refused whole', async () => {
+  const { playlists } = (await openPhone()).core;
+  const id = await playlists.create('Full', Array(4999).fill('a'));
+  await expect(playlists.addTracks(id, ['b', 'c'])).rejects.toThrow('playlistFull');
+  expect((await playlists.find(id)).trackCount).toBe(4999);
+  await playlists.addTracks(id, ['b']);
+  expect((await playlists.find(id)).trackCount).toBe(5000);
+});
+
+test('playlists keep the order they are given, and new ones come last', async () => {
+  const { playlists } = (await openPhone()).core;
+  await playlists.create('One');
+  await playlists.move(await playlists.create('Two'), 0);
+  await playlists.create('Three');
+  expect((await playlists.list()).map(({ name }) => name)).toEqual(['Two', 'One', 'Three']);
+});
+
+test('a playlist can be renamed to its own name in another case, but not to another’s', async () => {
+  const { playlists } = (await openPhone()).core;
+  await playlists.create('Gym');
+  const id = await playlists.create('road trip');
+  await playlists.rename(id, 'Road Trip');
+  await expect(playlists.rename(id, 'GYM')).rejects.toThrow('nameTaken');
+  expect((await playlists.find(id)).name).toBe('Road Trip');
+});
+
+test('deleting a playlist deletes its entries', async () => {
+  const phone = await openPhone();
+  const id = await phone.core.playlists.create(`'); DROP TABLE playlists; --`, ['a', 'b']);
+  await phone.core.playlists.remove(id);
+  expect(await phone.driver.all('SELECT * FROM playlist_entries', [])).toEqual([]);
+  await expect(phone.core.playlists.addTracks(id, ['a'])).rejects.toThrow('playlistGone');
+});
+
+test('undoing an unstar puts a favourite back in its old place', async () => {
+  const phone = await openPhone();
+  const { favourites } = phone.core;
+  for (const trackId of ['b', 'a', 'c']) {
+    await favourites.star(trackId);
+    await phone.wait(1);
+  }
+  const removed = await favourites.unstar('a');
+  expect(await idsOf(phone, { kind: 'favourites', order: 'title' })).toEqual(['b', 'c']);
+  await favourites.restore(removed);
+  expect(await idsOf(phone, { kind: 'favourites', order: 'starred' })).toEqual(['c', 'a', 'b']);
+});

@@ -1,0 +1,43 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { SimulatedPhone } from '@library-manager/core/stand-in/simulated-phone';
+import { actOut } from '../scripts/stories/act';
+import { readStories } from '../scripts/stories/story';
+
+const FOLDER = join(__dirname, 'stories');
+
+/** Turns `{from, to}` into a matcher, wherever it stands. */
+function withRanges(expected) {
+  return JSON.parse(JSON.stringify(expected), (_, value) =>
+    value?.from === undefined
+      ? value
+      : { asymmetricMatch: (seen) => seen >= value.from && seen <= value.to },
+  );
+}
+
+describe.each(readdirSync(FOLDER))('%s', (file) => {
+  const bytes = readFileSync(join(FOLDER, file));
+  const stories = readStories(bytes);
+
+  test.each(JSON.parse(bytes.toString()).map((raw, index) => [raw.name, raw, stories[index]]))(
+    '%s',
+    async (_, raw, { tracks, steps, timeZone, ...world }) => {
+      setTimeZone(timeZone);
+      const phone = new SimulatedPhone({ ...world, records: tracks });
+      await phone.foreground();
+      const looks = await actOut(phone, steps);
+
+      const expected = raw.steps.filter(([kind]) => kind === 'look').map((step) => step[2]);
+      expect(looks).toMatchObject(withRanges(expected));
+      expected.forEach(({ playCounts }, index) => {
+        if (playCounts) expect(looks[index].playCounts).toEqual(withRanges(playCounts));
+      });
+      expect(phone.problems).toEqual([]);
+    },
+  );
+});
+
+test('a faulty story is refused with the place of the fault', () => {
+  const bytes = Buffer.from('[{"steps": [["wait", 1], ["dance"]]}]');
+  expect(() => readStories(bytes)).toThrow(/Not a step: \["dance"\][\s\S]*0\.steps\.1/);
+});
