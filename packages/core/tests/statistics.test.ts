@@ -164,7 +164,7 @@ test('every figure agrees with a plain recount, in any zone and for any week sta
         );
       }
     }),
-    { numRuns: 70, endOnFailure: true },
+    { numRuns: 70 },
   );
 });
 

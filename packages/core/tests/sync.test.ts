@@ -223,6 +223,21 @@ test('resume points travel, and sessions do not', async () => {
   expect(await historyOf(second)).toEqual([]);
 });
 
+test('yesterday’s pause on one phone does not overrule today’s listening on another', async () => {
+  const [first, second] = await twoPhones();
+  await first.core.playback.playTrack(idOn(0, 'a'));
+  await first.wait(70);
+  await first.background();
+  await first.wait(10);
+  await first.player.pause();
+  await first.wait(2 * 86_400);
+  second.clock.jumpTo(START + 86_400_000);
+  await listen(second, idOn(1, 'a'), 170);
+  await first.foreground();
+  await syncAll([first, second]);
+  expect((await viewOf(first)).inProgress).toEqual(['Song a 170']);
+});
+
 test.each([
   ['', 'broken'],
   ['{"format":1,"records":[{"kind":"playlist"}]}', 'broken'],

@@ -79,7 +79,9 @@ describe('favourites', () => {
 
 describe('links and quick actions', () => {
   const openLink = async (url) => {
-    await act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+    await act(async () =>
+      Linking.addEventListener.mock.calls.slice(-2).forEach(([, listener]) => listener({ url })),
+    );
     await rest();
   };
 

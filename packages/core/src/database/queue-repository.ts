@@ -22,6 +22,12 @@ export class QueueRepository {
     return length ?? 0;
   }
 
+  async hasPlayable(): Promise<boolean> {
+    const first = sql`SELECT 1 FROM queue_items CROSS JOIN track_cache ON ref = track_ref
+      WHERE available LIMIT 1`;
+    return (await this.db.count(first)) > 0;
+  }
+
   /** The copy of a track that lies nearest to an index. */
   async locate(trackId: string, nearIndex: number): Promise<number | null> {
     const [index] = await this.db.values<number>(sql`

@@ -52,7 +52,7 @@ export class SessionRepository {
   /** Does nothing for a session that the listener has deleted. */
   update(session: PlaySession): Promise<void> {
     return this.db.run(sql`
-      UPDATE play_sessions SET ended_at = ${session.endedAt},
+      UPDATE play_sessions SET started_at = ${session.startedAt}, ended_at = ${session.endedAt},
         start_position_sec = ${session.startPositionSec},
         end_position_sec = ${session.endPositionSec}, max_position_sec = ${session.maxPositionSec},
         duration_sec = ${session.durationSec}, fraction = ${session.fraction},

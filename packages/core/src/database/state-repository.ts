@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import type { Instant } from '../types/records';
 import type { StoredState } from '../types/stored-state';
 import { asList, asTable, type Connection } from './connection';
 
@@ -14,6 +15,11 @@ export class StateRepository {
     );
     const entries = rows.map(({ key, value }) => [key, JSON.parse(value) as unknown]);
     return Object.fromEntries(entries) as Partial<Pick<StoredState, Key>>;
+  }
+
+  /** Nothing up to and including this moment is imported afterwards. */
+  noteHistoryDeleted(now: Instant): Promise<void> {
+    return this.set({ historyDeletedAt: now, importFloor: now + 1 });
   }
 
   set(values: Partial<StoredState>): Promise<void> {

@@ -58,10 +58,11 @@ export class Lifecycle {
         await storage.write(['tracks', 'sessions', ...SYNCED_TOPICS], async (repositories) => {
           const kept = await repositories.state.get('sync', 'cloudToErase', 'accessGranted');
           await repositories.eraseAll();
+          await repositories.state.noteHistoryDeleted(clock.now());
           await repositories.state.set({
             deviceId: editor.deviceId,
             accessGranted: kept.accessGranted ?? false,
-            importFloor: clock.now() + 1,
+
             cloudToErase: kept.sync?.location ?? kept.cloudToErase ?? null,
           });
         });

@@ -4,6 +4,7 @@ export type RefusalReason =
   | 'nameTaken'
   | 'playlistFull'
   | 'playlistGone'
+  | 'nothingToPlay'
   | 'searchTooLong'
   | 'cloudUnavailable'
   | 'cloudNotErased'

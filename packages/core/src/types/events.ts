@@ -10,5 +10,7 @@ export type CoreEvents = {
   changed: readonly Topic[];
   /** Failures of work that no caller is waiting for. */
   problem: Problem;
+  /** `lastPlayAt` is the latest date that the service showed, or 0. */
+  reconciled: { lastPlayAt: number };
   autoResumed: { trackId: string; positionSec: number };
 };

@@ -15,6 +15,8 @@ export interface Pass {
   id: string;
   trackId: string;
   startedAt: Instant;
+  /** Earlier than `startedAt` for a track found under way, which may have been paused meanwhile. */
+  earliestStartAt: Instant;
   /** The last time the position moved. */
   endedAt: Instant;
   /** Since when the track cannot have finished unseen. */
@@ -35,14 +37,18 @@ export interface Pass {
   onRepeat: boolean;
 }
 
-/** `cut`: the track was gone when the app came back, so only the service knows if it finished. */
-export type PassOutcome = 'open' | 'finished' | 'left' | 'cut';
+/**
+ * `faded` was left within a crossfade of its end. `cut` was gone when the app came back.
+ * Only the service knows whether either was played out.
+ */
+export type PassOutcome = 'open' | 'finished' | 'faded' | 'left' | 'cut';
 
 /** A live session as the reconciler sees it. It outlasts a deleted history row. */
 export interface WitnessedPass {
   sessionId: string;
   trackId: string;
   startedAt: Instant;
+  earliestStartAt: Instant;
   watchedFrom: Instant;
   /** For a cut pass, when the app came back. Otherwise when the pass last moved. */
   until: Instant;

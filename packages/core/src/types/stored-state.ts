@@ -48,6 +48,9 @@ export interface StoredState extends Settings, ViewChoices {
   accessGranted: boolean;
   /** Plays before this moment are never imported. */
   importFloor: Instant;
+  historyDeletedAt: Instant;
+  /** The reconciler's runs before `lastReconciledAt`, oldest first. */
+  earlierRuns: Instant[];
   mirror: { revision: string; scannedAt: Instant; scan: number };
   listening: { spot: Spot | null; pass: Pass | null };
   queue: QueueCursor;

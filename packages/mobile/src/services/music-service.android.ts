@@ -23,10 +23,8 @@ export async function openMusicService(): Promise<MusicService> {
     isGranted: () => PermissionsAndroid.check(permission),
     request: async () => (await PermissionsAndroid.request(permission)) === RESULTS.GRANTED,
   });
-  return {
-    origin: 'phoneFiles',
-    source,
-    player: await openQueuePlayer(filesOf(source, async ({ id }) => androidSongUri(id))),
-    cloud: pickedFolder(native),
-  };
+  const player = await openQueuePlayer(filesOf(source, async ({ id }) => androidSongUri(id)));
+  // expo-audio would carry on through the speaker.
+  native.addListener('onHeadphonesLost', () => void player.pause());
+  return { origin: 'phoneFiles', source, player, cloud: pickedFolder(native) };
 }

@@ -132,6 +132,7 @@ const SESSIONS = `
     session_id TEXT PRIMARY KEY,
     track_id TEXT NOT NULL,
     started_at INTEGER NOT NULL,
+    earliest_start_at INTEGER NOT NULL,
     watched_from INTEGER NOT NULL,
     until INTEGER NOT NULL,
     outcome TEXT NOT NULL,

@@ -19,11 +19,12 @@ export class InProgress {
   }
 
   private setDismissed(trackId: string, dismissed: boolean): Promise<void> {
-    const { storage, editor } = this.context;
+    const { storage, editor, clock } = this.context;
     return this.monitor.inTurn(async () => {
       await storage.write(['resumePoints'], async (repositories) => {
         const [point] = await repositories.resumePoints.findAll([trackId]);
-        if (point) await editor.commitResumePoint(repositories, { ...point, dismissed });
+        if (point)
+          await editor.commitResumePoint(repositories, { ...point, dismissed }, clock.now());
       });
       this.tracker.holdDismissal(trackId, dismissed);
       await this.tracker.save();

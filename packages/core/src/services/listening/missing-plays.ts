@@ -2,9 +2,8 @@ import { distinct } from '../../support/collections';
 import { secondsAfter } from '../../support/time';
 import type { ServiceMark, WitnessedPass } from '../../types/listening';
 import type { Instant } from '../../types/records';
+import { CROSSFADE_SEC } from './pass-movement';
 
-/** How far the service's date may lie from what the app saw. A crossfade takes up to 12 s. */
-const DATE_SLACK_SEC = 15;
 const SAME_MOMENT_SEC = 2;
 
 export interface ServiceChange {
@@ -32,22 +31,27 @@ export function accountForPlays(change: ServiceChange): Account {
   const { before, playedAt, playCount } = change;
   // A pass can end before it starts, if the clock was set back during it.
   const passes = change.passes.filter(
-    ({ startedAt, until }) => Math.min(startedAt, until) <= secondsAfter(playedAt, SAME_MOMENT_SEC),
+    ({ earliestStartAt, until }) => Math.min(earliestStartAt, until) <= justAfter(playedAt),
   );
   if (playCount !== null && before.playCount !== null) {
-    return accountByCount(playCount - before.playCount, playedAt, passes);
+    return accountByCount({ ...change, passes }, playCount - before.playCount);
   }
   const isNewDate = before.playedAt === null || playedAt > before.playedAt;
-  return isNewDate ? accountByDate(change, passes) : NOTHING_NEW;
+  return isNewDate ? accountByDate({ ...change, passes }) : NOTHING_NEW;
 }
 
 /** The date belongs to the last of the plays. The others came at unknown times before it. */
-function accountByCount(rise: number, playedAt: Instant, passes: WitnessedPass[]): Account {
+function accountByCount(change: ServiceChange, rise: number): Account {
   if (rise <= 0) return NOTHING_NEW;
 
+  const { passes, playedAt } = change;
+  const mayHaveFinished = passes.filter(
+    ({ outcome }) => outcome === 'finished' || outcome === 'cut',
+  );
   const dated =
     passes.findLast((pass) => couldEndAt(pass, playedAt)) ??
-    passes.findLast((pass) => mayHaveFinished(pass) && beganAt(pass, playedAt));
+    mayHaveFinished.findLast((pass) => playedAt <= justAfter(pass.startedAt)) ??
+    mayHaveFinished.findLast((pass) => leavesNoRoomAfter(pass, change));
   const finished = passes.filter(({ outcome }) => outcome === 'finished');
   const certain = distinct(dated ? [...finished, dated] : finished).slice(0, rise);
   // Unless a pass holds the date, the last play is a new one, and no cut pass can be it.
@@ -62,38 +66,38 @@ function accountByCount(rise: number, playedAt: Instant, passes: WitnessedPass[]
 }
 
 /** With no count, a new date stands for one play. */
-function accountByDate({ playedAt, durationSec }: ServiceChange, passes: WitnessedPass[]): Account {
-  // A date can be written late. It is a new play only if a whole one fits after a watched finish.
-  const isJustAfter = ({ outcome, until }: WitnessedPass): boolean =>
-    outcome === 'finished' && playedAt < secondsAfter(until, durationSec - DATE_SLACK_SEC);
-  const dated =
-    passes.findLast((pass) => couldEndAt(pass, playedAt)) ??
-    passes.findLast((pass) => beganAt(pass, playedAt) && !pass.onRepeat) ??
-    passes.findLast(isJustAfter);
-  const completed = dated?.outcome === 'cut' && !beganAt(dated, playedAt) ? [dated] : [];
-  const overtaken = passes.filter(({ outcome, until }) => outcome !== 'open' && until <= playedAt);
-  // On repeat, a cut pass ran out long before a date that is a whole further lap away.
+function accountByDate(change: ServiceChange): Account {
+  const { passes, playedAt, durationSec } = change;
+  const ended = passes.findLast((pass) => couldEndAt(pass, playedAt));
+  // On repeat, a date at the start of a pass is the end of the lap before it.
+  const isAccountedFor = (pass: WitnessedPass): boolean =>
+    pass === ended ||
+    (Math.abs(playedAt - pass.startedAt) <= SAME_MOMENT_SEC * 1000 && !pass.onRepeat) ||
+    (pass.outcome === 'finished' && playedAt > pass.until && leavesNoRoomAfter(pass, change));
+  const completed = ended?.outcome === 'cut' ? [ended] : [];
   const wentRoundAgain = completed.some(
     ({ onRepeat, startedAt }) =>
-      onRepeat && playedAt >= secondsAfter(startedAt, 2 * durationSec - DATE_SLACK_SEC),
+      onRepeat && playedAt >= secondsAfter(startedAt, 2 * durationSec - CROSSFADE_SEC),
   );
+  const overtaken = passes.filter(({ outcome, until }) => outcome !== 'open' && until <= playedAt);
   return {
     matched: [...overtaken, ...completed],
     completed,
-    missing: !dated || wentRoundAgain ? 1 : 0,
+    missing: wentRoundAgain || !passes.some(isAccountedFor) ? 1 : 0,
   };
 }
 
-function mayHaveFinished({ outcome }: WitnessedPass): boolean {
-  return outcome === 'finished' || outcome === 'cut';
+/** A date at the very start of a pass is not its end, and nor is one where a pass was skipped. */
+function couldEndAt({ watchedFrom, until, outcome }: WitnessedPass, date: Instant): boolean {
+  const latest = secondsAfter(until, outcome === 'left' ? -SAME_MOMENT_SEC : CROSSFADE_SEC);
+  return date > justAfter(watchedFrom) && date <= latest;
 }
 
-/** Such a date is the end of the pass before, or comes from a service that dates starts. */
-function beganAt(pass: WitnessedPass, date: Instant): boolean {
-  return Math.abs(date - pass.startedAt) <= SAME_MOMENT_SEC * 1000;
+/** A date can be written late. It is a new play only if a whole one fits after the pass. */
+function leavesNoRoomAfter(pass: WitnessedPass, { playedAt, durationSec }: ServiceChange): boolean {
+  return playedAt < secondsAfter(pass.until, durationSec - CROSSFADE_SEC);
 }
 
-function couldEndAt(pass: WitnessedPass, date: Instant): boolean {
-  const isWatchedBy = date > secondsAfter(pass.watchedFrom, SAME_MOMENT_SEC);
-  return isWatchedBy && date <= secondsAfter(pass.until, DATE_SLACK_SEC);
+function justAfter(instant: Instant): Instant {
+  return secondsAfter(instant, SAME_MOMENT_SEC);
 }

@@ -6,6 +6,7 @@ import { isAnotherCopy, type Sighting } from './reading-filter';
 const JITTER_SEC = 0.5;
 const UNPAUSE_LAG_SEC = 2;
 const WRAP_MATCH_SEC = 3;
+export const CROSSFADE_SEC = 15;
 
 /** Forward movement that time allows. A leap is a seek, and adds nothing. */
 export function secondsHeard(from: Spot, to: Spot, unseen: boolean): number {
@@ -40,6 +41,11 @@ export function advancePass(pass: Pass, from: Spot, to: Sighting, unseen: boolea
 export function ranOut(pass: Pass, from: Spot, at: Instant): boolean {
   const playedSec = from.playing ? secondsBetween(from.at, at) : 0;
   return pass.durationSec > 0 && remainingSec(pass) <= playedSec + JITTER_SEC;
+}
+
+/** A crossfade moves on before the end, and the service may still count the play. */
+export function isFadingOut(pass: Pass): boolean {
+  return pass.durationSec > 0 && remainingSec(pass) <= CROSSFADE_SEC;
 }
 
 export function finishPass(pass: Pass, from: Spot): Pass {

@@ -4,6 +4,7 @@ import type { PlayerState } from '../../types/player';
 import type { Instant } from '../../types/records';
 
 const DRIFT_SEC = 1.5;
+const AGREES_WITHIN_SEC = 0.5;
 const CONFIRM_AFTER_SEC = 0.5;
 const ZERO_PATIENCE_SEC = 2;
 const SEEK_PATIENCE_SEC = 3;
@@ -107,12 +108,14 @@ export class ReadingFilter {
     if (anchor.basis !== 'stale') {
       if (followsFrom(anchor, positionSec, at) || isWrapFrom(anchor, positionSec, at)) return true;
     }
-    const earlier = this.doubt && followsFrom(this.doubt, positionSec, at) ? this.doubt : null;
+    const { doubt } = this;
+    const earlier = doubt && followsFrom(doubt, positionSec, at, AGREES_WITHIN_SEC) ? doubt : null;
     this.doubt = { positionSec, at, since: earlier?.since ?? at };
     if (earlier === null) return false;
 
     const heldSec = secondsBetween(earlier.since, at);
-    if (anchor.basis === 'expected') return heldSec >= SEEK_PATIENCE_SEC;
+    // If a seek really was lost, the position moves on from zero and is believed then.
+    if (anchor.basis === 'expected') return positionSec > 0 && heldSec >= SEEK_PATIENCE_SEC;
     if (positionSec === 0) return heldSec >= ZERO_PATIENCE_SEC;
     return anchor.basis === 'stale' || heldSec >= CONFIRM_AFTER_SEC;
   }
@@ -126,9 +129,10 @@ function followsFrom(
   earlier: { positionSec: number; at: Instant },
   positionSec: number,
   at: Instant,
+  driftSec: number = DRIFT_SEC,
 ): boolean {
   const moved = positionSec - earlier.positionSec;
-  return moved >= -DRIFT_SEC && moved <= secondsBetween(earlier.at, at) + DRIFT_SEC;
+  return moved >= -driftSec && moved <= secondsBetween(earlier.at, at) + driftSec;
 }
 
 function isWrapFrom(anchor: Anchor, positionSec: number, at: Instant): boolean {

@@ -1,7 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import type { Repositories } from '../../database/repositories';
 import { inBatches } from '../../support/collections';
-import { secondsAfter, secondsBetween } from '../../support/time';
 import type { MusicLibrary, TrackRecord } from '../../types/library';
 import type { ServiceMark, WitnessedPass } from '../../types/listening';
 import type { Instant, PlaySession } from '../../types/records';
@@ -9,20 +8,21 @@ import type { Chores } from '../chores';
 import type { Context } from '../context';
 import type { TrackRefresher } from '../library/track-refresher';
 import { accountForPlays } from './missing-plays';
+import {
+  playedOut,
+  reconciledSessions,
+  roomForPlays,
+  type TimeAway,
+  type UnseenPlay,
+} from './unseen-sessions';
 
 /** The service's dates arrive late, so each run asks again for the week before the last one. */
 const LOOK_BACK_MS = millisecondsInWeek;
 const BATCH_TRACKS = 200;
+const RUNS_REMEMBERED = 50;
 
-interface Played extends ServiceMark {
-  playedAt: Instant;
-  durationSec: number;
-}
-
-interface Bounds {
-  floor: Instant;
-  awaySec: number;
-}
+type Played = UnseenPlay & ServiceMark;
+type Change = Played & { before: ServiceMark };
 
 /** Adds the plays that the system player made while the app was away. */
 export class Reconciler {
@@ -43,102 +43,97 @@ export class Reconciler {
   }
 
   private async reconcile(): Promise<void> {
-    const { storage, clock } = this.context;
+    const { storage, clock, events } = this.context;
     const now = clock.now();
-    const stored = await storage.read(({ state }) => state.get('lastReconciledAt', 'importFloor'));
-    const lastRun = Math.min(stored.lastReconciledAt ?? stored.importFloor ?? now, now);
-    if ((stored.importFloor ?? now) > now + millisecondsInMinute) {
-      // The clock has been set back past the floor, which would now shut out every new play.
-      await storage.write([], ({ state }) => state.set({ importFloor: now - LOOK_BACK_MS }));
-    }
-    const records = await this.library.getRecentlyPlayed(lastRun - LOOK_BACK_MS);
+    const { runs } = await storage.read((repositories) => timeAwayAt(repositories, now));
+    const since = (runs.at(-1) ?? now) - LOOK_BACK_MS;
+    const records = await this.library.getRecentlyPlayed(since);
 
     for (const batch of inBatches(records, BATCH_TRACKS)) {
       await storage.write([], async (repositories) => {
-        const { importFloor: floor = now } = await repositories.state.get('importFloor');
         await this.refresher.store(repositories, batch);
-        const awaySec = secondsBetween(Math.max(floor, lastRun), now);
-        await this.settleBatch(repositories, datedAmong(batch, now), { floor, awaySec });
+        const changes = await changesAmong(repositories, datedAmong(batch, now));
+        // Read again for each batch, since the history may be deleted meanwhile.
+        if (changes.length > 0)
+          await this.settle(repositories, changes, await timeAwayAt(repositories, now));
       });
     }
     await storage.write(records.length > 0 ? ['sessions', 'resumePoints'] : [], async (all) => {
-      await all.witness.forgetBefore(lastRun - LOOK_BACK_MS);
-      await all.state.set({ lastReconciledAt: now });
+      const { importFloor } = await timeAwayAt(all, now);
+      await all.witness.forgetBefore(since);
+      await all.state.set({
+        importFloor,
+        lastReconciledAt: now,
+        earlierRuns: runs.slice(-RUNS_REMEMBERED),
+      });
     });
+    const dates = datedAmong(records, now).map(({ playedAt }) => playedAt);
+    events.emit('reconciled', { lastPlayAt: dates.reduce((a, b) => Math.max(a, b), 0) });
   }
 
-  private async settleBatch(
+  private async settle(
     repositories: Repositories,
-    played: Played[],
-    bounds: Bounds,
+    changes: Change[],
+    away: TimeAway,
   ): Promise<void> {
-    const { witness } = repositories;
-    const ids = played.map(({ trackId }) => trackId);
-    const marks = new Map((await witness.listMarks(ids)).map((mark) => [mark.trackId, mark]));
-    const changes = played.flatMap((track) => {
-      const before = marks.get(track.trackId);
-      const isSame = before?.playedAt === track.playedAt && before.playCount === track.playCount;
-      return before && !isSame ? { ...track, before } : [];
-    });
-    if (changes.length === 0) return;
-
+    const { witness, sessions } = repositories;
     const unmatched = await witness.listUnmatched(changes.map(({ trackId }) => trackId));
     const matched: WitnessedPass[] = [];
-    const finished: PlaySession[] = [];
     const imported: PlaySession[] = [];
+    const finishes = new Map<string, UnseenPlay>();
     for (const change of changes) {
       const passes = unmatched.filter(({ trackId }) => trackId === change.trackId);
       const account = accountForPlays({ ...change, passes });
+      const plays = Math.min(account.missing, roomForPlays(change, away));
       matched.push(...account.matched);
-      imported.push(...this.sessionsFor(change, account.missing, bounds));
-      for (const { sessionId } of account.completed) {
-        finished.push(...(await completeSession(repositories, sessionId, change.playedAt)));
+      imported.push(...reconciledSessions(change, plays, this.context.newId));
+      if (plays > 0) finishes.set(change.trackId, change);
+
+      for (const { sessionId, until } of account.completed) {
+        // The listener may have deleted the row, but the track has finished all the same.
+        const cut = await sessions.find(sessionId);
+        const whole = cut && cut.durationSec > 0 ? playedOut(cut) : null;
+        if (whole) await sessions.update(whole);
+        const playedAt = Math.max(change.playedAt, Math.min(whole?.endedAt ?? until, until - 1));
+        finishes.set(change.trackId, { ...change, playedAt });
       }
     }
-    await repositories.sessions.add(imported);
-    await this.clearResumePoints(repositories, [...finished, ...imported]);
+    await sessions.add(imported);
+    await this.clearResumePoints(repositories, finishes);
     await witness.markMatched(matched.map(({ sessionId }) => sessionId));
     await witness.setMarks(changes);
   }
 
-  /** Only the last play has a date. The others are laid end to end before it. */
-  private sessionsFor(track: Played, missing: number, { floor, awaySec }: Bounds): PlaySession[] {
-    const { trackId, playedAt, durationSec } = track;
-    if (playedAt < floor || durationSec <= 0) return [];
-    const plays = Math.min(missing, Math.max(1, Math.ceil(awaySec / durationSec)));
-    return Array.from({ length: plays }, (_, index) => ({
-      id: this.context.newId(),
-      trackId,
-      startedAt: secondsAfter(playedAt, (index - plays) * durationSec),
-      endedAt: secondsAfter(playedAt, (index + 1 - plays) * durationSec),
-      startPositionSec: 0,
-      endPositionSec: durationSec,
-      maxPositionSec: durationSec,
-      durationSec,
-      fraction: 1,
-      counted: true,
-      source: 'reconciled',
-      heardSec: Math.round(durationSec),
-      estimatedSec: Math.round(durationSec),
-    }));
-  }
-
   private async clearResumePoints(
     repositories: Repositories,
-    finishes: PlaySession[],
+    finishes: Map<string, UnseenPlay>,
   ): Promise<void> {
-    const latest = new Map(finishes.map((session) => [session.trackId, session]));
-    for (const point of await repositories.resumePoints.findAll([...latest.keys()])) {
-      const finish = latest.get(point.trackId);
-      if (!finish || point.fraction === 1 || point.updatedAt > finish.endedAt) continue;
+    for (const point of await repositories.resumePoints.findAll([...finishes.keys()])) {
+      const finish = finishes.get(point.trackId);
+      if (!finish || point.fraction === 1 || point.updatedAt > finish.playedAt) continue;
       await this.context.editor.commitResumePoint(repositories, {
         ...point,
         positionSec: finish.durationSec,
         fraction: 1,
-        updatedAt: finish.endedAt,
+        updatedAt: finish.playedAt,
       });
     }
   }
+}
+
+async function timeAwayAt({ state }: Repositories, now: Instant): Promise<TimeAway> {
+  const stored = await state.get(
+    'lastReconciledAt',
+    'earlierRuns',
+    'importFloor',
+    'historyDeletedAt',
+  );
+  const { importFloor = now, earlierRuns = [], historyDeletedAt = null } = stored;
+  const runs = [...earlierRuns, stored.lastReconciledAt ?? importFloor].filter((run) => run <= now);
+  // A clock that has been set back past the floor would otherwise shut out every new play.
+  return importFloor > now + millisecondsInMinute
+    ? { now, runs, importFloor: now - LOOK_BACK_MS, historyDeletedAt: null }
+    : { now, runs, importFloor, historyDeletedAt };
 }
 
 /** A date far in the future is a fault of the service's, or of the clock. */
@@ -151,25 +146,18 @@ function datedAmong(records: TrackRecord[], now: Instant): Played[] {
   });
 }
 
-/** Gives nothing for a session that the listener has deleted. */
-async function completeSession(
-  { sessions }: Repositories,
-  sessionId: string,
-  playedAt: Instant,
-): Promise<PlaySession[]> {
-  const cut = await sessions.find(sessionId);
-  if (!cut || cut.durationSec <= 0) return [];
-  const restSec = Math.round(cut.durationSec - cut.endPositionSec);
-  const finished: PlaySession = {
-    ...cut,
-    endedAt: secondsAfter(cut.endedAt, restSec),
-    endPositionSec: cut.durationSec,
-    maxPositionSec: cut.durationSec,
-    fraction: 1,
-    counted: true,
-    heardSec: cut.heardSec + restSec,
-    estimatedSec: cut.estimatedSec + restSec,
-  };
-  await sessions.update(finished);
-  return [{ ...finished, endedAt: Math.max(finished.endedAt, playedAt) }];
+async function changesAmong({ witness, state }: Repositories, played: Played[]): Promise<Change[]> {
+  const { mirror } = await state.get('mirror');
+  const stored = await witness.listMarks(played.map(({ trackId }) => trackId));
+  const marks = new Map(stored.map((mark) => [mark.trackId, mark]));
+  const changes: Change[] = [];
+  for (const track of played) {
+    const mark = marks.get(track.trackId);
+    if (!mark || (mark.playedAt === track.playedAt && mark.playCount === track.playCount)) continue;
+    // A song that came after the first import is an old one under a new id, or has no plays yet.
+    const isNewSong = mirror !== undefined && mark.playedAt === null && mark.playCount === null;
+    const twinMark = isNewSong ? await witness.findMarkOfTwin(track.trackId) : null;
+    changes.push({ ...track, before: twinMark ?? (isNewSong ? { ...mark, playCount: 0 } : mark) });
+  }
+  return changes;
 }

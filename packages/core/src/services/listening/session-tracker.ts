@@ -7,6 +7,7 @@ import { keepsEarlierPlace } from './pass';
 import {
   advancePass,
   finishPass,
+  isFadingOut,
   isSamePassOnReturn,
   isSamePassWhileWatched,
   ranOut,
@@ -49,7 +50,7 @@ export class SessionTracker {
     const { pass, spot } = this;
     if (!pass || !spot || isSamePassWhileWatched(pass, spot, sighting)) return;
     if (ranOut(pass, spot, sighting.at)) await this.close(finishPass(pass, spot), 'finished');
-    else await this.close(pass, 'left');
+    else await this.close(pass, isFadingOut(pass) ? 'faded' : 'left');
   }
 
   async endPass(): Promise<void> {
@@ -75,12 +76,30 @@ export class SessionTracker {
   jumpTo(trackId: string, positionSec: number): void {
     const at = this.context.clock.now();
     this.spot = { trackId, positionSec, at, queueIndex: null, playing: this.spot?.playing ?? true };
-    if (this.pass) this.setPass({ ...this.pass, positionSec, endedAt: at });
+    if (this.pass && this.pass.positionSec !== positionSec) {
+      this.setPass({ ...this.pass, positionSec, endedAt: at });
+    }
   }
 
   /** The phone's clock was set. No listening time passed with it. */
   shiftClock(byMs: number): void {
     this.spot = this.spot && { ...this.spot, at: this.spot.at + byMs };
+  }
+
+  /**
+   * A track found paused is dated to the return, though it may have been left hours before.
+   * It most likely followed the last play that the service knows of.
+   */
+  async dateFoundPass(lastPlayAt: Instant): Promise<void> {
+    const { pass, spot } = this;
+    if (!pass || spot?.playing || pass.endedAt !== pass.watchedFrom) return;
+    if (lastPlayAt <= pass.earliestStartAt || lastPlayAt >= pass.startedAt) return;
+    this.pass = {
+      ...pass,
+      startedAt: lastPlayAt,
+      endedAt: secondsAfter(lastPlayAt, pass.heardSec),
+    };
+    await this.save();
   }
 
   /** Keeps the open pass from putting a dismissed track back. */
@@ -101,7 +120,9 @@ export class SessionTracker {
     } else if (this.pass && trusted) {
       this.setPass(advancePass(this.pass, origin, sighting, unseen));
     }
-    this.spot = trusted ? { trackId, positionSec, playing, queueIndex, at } : origin;
+    // A doubted reading leaves the last believed spot standing, but time away is never heard twice.
+    const standing = unseen ? { ...origin, at } : origin;
+    this.spot = trusted ? { trackId, positionSec, playing, queueIndex, at } : standing;
   }
 
   /** Where a track stood before this sighting. On the very first run nothing came before. */
@@ -135,6 +156,7 @@ export class SessionTracker {
       id: this.context.newId(),
       trackId,
       startedAt: secondsAfter(at, -heardSec),
+      earliestStartAt: unseen ? origin.at : secondsAfter(at, -heardSec),
       endedAt: at,
       watchedFrom: secondsAfter(at, unseen ? 0 : -heardSec),
       startPositionSec: positionSec - heardSec,

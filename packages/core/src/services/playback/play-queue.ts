@@ -1,3 +1,4 @@
+import { Refusal } from '../../support/errors';
 import type { TrackList } from '../../types/library';
 import type { RepeatMode } from '../../types/player';
 import type { QueueCursor, QueueStop, Shuffle } from '../../types/stored-state';
@@ -50,7 +51,7 @@ export class PlayQueue {
     this.cursor = queue ?? NO_QUEUE;
   }
 
-  /** Queues a list and returns its first window. */
+  /** Queues a list and returns its first window. A list with nothing to play changes nothing. */
   async fill({ list, from, shuffle = false }: QueueRequest): Promise<QueueStop[]> {
     const { storage, clock, events } = this.context;
     try {
@@ -62,6 +63,7 @@ export class PlayQueue {
           length = await queue.fill({ kind: 'tracks', trackIds: [from.trackId] }, clock.now());
           index = 0;
         }
+        if (!(await queue.hasPlayable())) throw new Refusal('nothingToPlay');
         const order = shuffle ? this.newShuffle(null) : null;
         this.cursor = { ...NO_QUEUE, repeat: this.repeat, length, shuffle: order };
         await state.set({ queue: this.cursor });
@@ -69,6 +71,7 @@ export class PlayQueue {
       });
       return await this.windowFrom(step);
     } catch (cause) {
+      if (cause instanceof Refusal) throw cause;
       // With a full disk the music still plays, as a short queue that is not saved.
       events.emit('problem', { kind: 'saveFailed', cause });
       this.cursor = { ...NO_QUEUE, repeat: this.repeat };
@@ -131,8 +134,11 @@ export class PlayQueue {
     });
   }
 
-  async setRepeat(repeat: RepeatMode): Promise<void> {
-    if (repeat !== this.repeat) await this.update({ repeat });
+  /** Returns whether the mode has changed. */
+  async setRepeat(repeat: RepeatMode): Promise<boolean> {
+    if (repeat === this.repeat) return false;
+    await this.update({ repeat });
+    return true;
   }
 
   /** Whether the player holds a further lap that is no longer wanted. */

@@ -37,6 +37,9 @@ export class PlaybackMonitor {
     player.onEvent(({ kind }) => {
       if (kind === 'changed' && this.isWatching) void this.poll();
     });
+    context.events.on('reconciled', ({ lastPlayAt }) => {
+      void this.reportingFailure(() => tracker.dateFoundPass(lastPlayAt));
+    });
     context.events.on('changed', (topics) => {
       if (this.isParked && topics.includes('resumePoints')) void this.refreshParked();
     });
@@ -87,13 +90,24 @@ export class PlaybackMonitor {
     if (observation.returned) void this.onReturn();
 
     const { reading, sighting } = observation;
-    await this.queue.setRepeat(reading.repeat);
+    const repeatChanged = await this.queue.setRepeat(reading.repeat);
     if (this.isParked && reading.state === 'stopped') return;
     this.isParked = false;
     const moved = await this.queue.follow(sighting.trackId, sighting.queueIndex);
     if (this.isStarting) return;
     this.status.setState(this.statusOf(observation));
-    if (moved) await this.queue.topUp((ids) => this.player.append(ids));
+    if (repeatChanged && this.queue.hasHandedTooFar()) await this.handUpcomingAgain();
+    else if (moved || repeatChanged) await this.queue.topUp((ids) => this.player.append(ids));
+  }
+
+  /** Call it only in turn, after the play order has changed. */
+  async handUpcomingAgain(): Promise<void> {
+    const { current, step } = this.queue;
+    if (current === null || step === null || this.isParked) return;
+    const upcoming = await this.queue.windowFrom(step + 1);
+    await this.player.replaceUpcoming(upcoming.map(({ trackId }) => trackId));
+    await this.queue.hand([{ trackId: current.trackId, step }, ...upcoming]);
+    this.watcher.expect(current.trackId, this.status.getState().positionSec);
   }
 
   /** A sync or a finish that was not seen can move the parked track's resume point. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import type { StartMode } from '../../rules/progress';
 import { clamp } from '../../support/collections';
@@ -19,6 +20,8 @@ export interface PlayRequest extends QueueRequest {
 /** The listener's commands. Each reads the player first, so that no second heard is lost. */
 export class Playback {
   readonly status: StoreApi<PlaybackStatus>;
+  /** Each Previous depends on where the one before it landed. */
+  private readonly backSteps = new Mutex();
   private latestStart = new AbortController();
   /** A start was overtaken midway, so the player holds a track that nobody chose to hear. */
   private isHalfStarted = false;
@@ -75,12 +78,13 @@ export class Playback {
     });
   }
 
-  /** Begins the loaded track again, as a new session. */
+  /** Plays the loaded track from its beginning, as a new session. */
   restart(): Promise<void> {
     if (this.monitor.isParked) return this.start(() => this.parkedWindow(), { mode: 'fromStart' });
     return this.command(async () => {
       await this.tracker.endPass();
       await this.moveTo(0);
+      await this.player.unpause();
     });
   }
 
@@ -91,15 +95,8 @@ export class Playback {
     return this.command(() => this.player.next());
   }
 
-  async previous(): Promise<void> {
-    await this.monitor.checkpoint();
-    if (this.status.getState().positionSec > PREVIOUS_RESTARTS_AFTER_SEC) return this.restart();
-    if (this.queue.step === null && !this.monitor.isParked) {
-      return this.command(() => this.player.previous());
-    }
-    const stop = await this.queue.previousStop();
-    if (stop === null) return this.restart();
-    return this.start(() => this.queue.windowFrom(stop.step), { mode: 'auto' });
+  previous(): Promise<void> {
+    return this.backSteps.runExclusive(() => this.stepBack());
   }
 
   stop(): Promise<void> {
@@ -112,22 +109,28 @@ export class Playback {
   setShuffled(shuffled: boolean): Promise<void> {
     return this.command(async () => {
       await this.queue.setShuffled(shuffled);
-      await this.handUpcomingAgain();
+      await this.monitor.handUpcomingAgain();
     });
   }
 
   setRepeat(mode: RepeatMode): Promise<void> {
-    return this.command(async () => {
-      await this.player.setRepeat(mode);
-      await this.queue.setRepeat(mode);
-      if (this.queue.hasHandedTooFar()) await this.handUpcomingAgain();
-      else if (!this.monitor.isParked) await this.queue.topUp((ids) => this.player.append(ids));
-    });
+    return this.command(() => this.player.setRepeat(mode));
   }
 
   /** Saves the open session now, for a screen that is about to show it. Never rejects. */
   checkpoint(): Promise<void> {
     return this.monitor.checkpoint();
+  }
+
+  private async stepBack(): Promise<void> {
+    await this.monitor.checkpoint();
+    if (this.status.getState().positionSec > PREVIOUS_RESTARTS_AFTER_SEC) return this.restart();
+    if (this.queue.step === null && !this.monitor.isParked) {
+      return this.command(() => this.player.previous());
+    }
+    const stop = await this.queue.previousStop();
+    if (stop === null) return this.restart();
+    return this.start(() => this.queue.windowFrom(stop.step), { mode: 'auto' });
   }
 
   private command(act: () => Promise<void>): Promise<void> {
@@ -175,15 +178,6 @@ export class Playback {
     if (current === null) return [];
     if (current.step === null) return this.queue.fill(alone(current.trackId));
     return this.queue.windowFrom(current.step);
-  }
-
-  private async handUpcomingAgain(): Promise<void> {
-    const { current, step } = this.queue;
-    if (current === null || step === null || this.monitor.isParked) return;
-    const upcoming = await this.queue.windowFrom(step + 1);
-    await this.player.replaceUpcoming(upcoming.map(({ trackId }) => trackId));
-    await this.queue.hand([{ trackId: current.trackId, step }, ...upcoming]);
-    this.watcher.expect(current.trackId, this.status.getState().positionSec);
   }
 }
 

@@ -71,7 +71,7 @@ export class ListeningHistory {
     const { storage, clock } = this.context;
     await storage.write(['sessions'], async ({ sessions, state }) => {
       await sessions.removeAllExcept(this.tracker.openPass?.id ?? null);
-      await state.set({ importFloor: clock.now() + 1 });
+      await state.noteHistoryDeleted(clock.now());
     });
   }
 }

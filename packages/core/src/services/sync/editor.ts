@@ -1,7 +1,7 @@
 import type { Repositories } from '../../database/repositories';
 import type { Clock } from '../../types/clock';
 import type { Edit } from '../../types/edits';
-import type { ResumePoint } from '../../types/records';
+import type { Instant, ResumePoint } from '../../types/records';
 import { applyEdits } from './apply-edits';
 
 type TrackEdit<Kind> = Pick<Extract<Edit, { kind: Kind }>, 'kind' | 'value'>;
@@ -13,9 +13,13 @@ export class Editor {
     readonly deviceId: string,
   ) {}
 
-  async commit(repositories: Repositories, edits: Edit[], laterThan: number = 0): Promise<void> {
-    const earliest = Math.max(this.clock.now(), laterThan + 1);
-    await repositories.journal.writeLocal(edits, earliest, this.deviceId);
+  /** `madeAt` is for an edit that the app learns of later than it happened. */
+  async commit(
+    repositories: Repositories,
+    edits: Edit[],
+    madeAt: Instant = this.clock.now(),
+  ): Promise<void> {
+    await repositories.journal.writeLocal(edits, madeAt, this.deviceId);
     await applyEdits(repositories, edits);
   }
 
@@ -24,13 +28,19 @@ export class Editor {
     repositories: Repositories,
     trackId: string,
     edit: TrackEdit<'favourite'> | TrackEdit<'resumePoint'>,
+    madeAt?: Instant,
   ): Promise<void> {
     const [latest] = await repositories.journal.latestByTrack(edit.kind, [trackId]);
     const key = latest?.key ?? `${this.deviceId}/${trackId}`;
-    await this.commit(repositories, [{ ...edit, parent: '', key, trackId }], latest?.updatedAt);
+    await this.commit(repositories, [{ ...edit, parent: '', key, trackId }], madeAt);
   }
 
-  commitResumePoint(repositories: Repositories, { trackId, ...value }: ResumePoint): Promise<void> {
-    return this.commitForTrack(repositories, trackId, { kind: 'resumePoint', value });
+  /** Yesterday's pause on the lock screen must not overrule today's listening on another phone. */
+  commitResumePoint(
+    repositories: Repositories,
+    { trackId, ...value }: ResumePoint,
+    madeAt: Instant = value.updatedAt,
+  ): Promise<void> {
+    return this.commitForTrack(repositories, trackId, { kind: 'resumePoint', value }, madeAt);
   }
 }

@@ -80,7 +80,7 @@ export interface AppleMusicModule extends NativeSongs<AppleSong, AppleEvent> {
   downloadCloudFile(file: string): Promise<void>;
 }
 
-export type AndroidEvent = 'onLibraryChange';
+export type AndroidEvent = 'onLibraryChange' | 'onHeadphonesLost';
 
 export interface AndroidMusicModule extends NativeSongs<AndroidSong, AndroidEvent> {
   getDocumentName(uri: string): Promise<string | null>;

@@ -1,0 +1,95 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/fixtures';
+
+const CONTROLS =
+  'button, input, [role=button], [role=tab], [role=switch], [role=slider], [role=link], [role=radio], [role=checkbox]';
+
+async function audit(page, screen) {
+  // Sheets fade in, and contrast is judged on what shows.
+  await page.waitForTimeout(400);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  const small = await page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+        .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`),
+    );
+  expect.soft([...found, ...small], screen).toEqual([]);
+}
+
+test('axe finds nothing and every target is 44 points, on every screen', async ({ app, page }) => {
+  test.slow();
+  const visit = async (screen, go) => {
+    await go();
+    await audit(page, screen);
+  };
+  const closeSheet = () =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^(Close|Cancel)$/ })
+      .tap();
+  const visitSheet = async (name, go = () => app.tap(name)) => {
+    await visit(`sheet ${name}`, go);
+    await closeSheet();
+  };
+
+  await app.openStandIn({ hasBeenAsked: false });
+  await visit('Access', () => app.button('Grant access').waitFor());
+  await app.tap('Grant access');
+  await app.star('Salt Air');
+  await visit('Library', () => app.listen('Harbour Lights', 100));
+  await visitSheet('song menu', () => app.longPress(app.row('Harbour Lights')));
+  await visitSheet(/^Sort/);
+  await visit('Now Playing', () => app.tap(/^Open Now Playing/));
+  await visitSheet('Track info');
+  await visitSheet('Add to playlist');
+  await app.tap('Close Now Playing');
+  for (const segment of ['Recently Played', 'Favourites', 'Artists'])
+    await visit(segment, () => app.openTab(segment));
+  await visit('Artist', () => app.row('Tin Orchard').tap());
+  await app.tap('Back');
+  await visit('Albums', () => app.openTab('Albums'));
+  await visit('Album', () => app.row('Low Tide').tap());
+
+  await visit('no playlists', () => app.openTab('Playlists'));
+  await visitSheet('New playlist');
+  await visit('Playlists', () => app.createPlaylist('Road trip'));
+  await visit('Playlists, editing', () => app.tap('Edit'));
+  await visitSheet('Delete Road trip');
+  await app.tap('Done');
+  await visit('In progress', () => app.row('In progress').tap());
+  await app.tap('Back');
+  await visit('Playlist', () => app.row('Road trip').tap());
+  await visit('Add songs', () => app.tap('Add songs'));
+  await page.getByRole('checkbox').first().tap();
+  await app.tap('Add 1');
+  await visit('Playlist, editing', () => app.tap('Edit'));
+
+  await app.openTab('Search');
+  await page.evaluate(() => standIn.library.setMode('offline'));
+  await visit('Search', () => page.getByRole('textbox').fill('r'));
+  await visit('See all', () => app.tap('See all: Songs'));
+  await visit('Stats', () => app.openTab('Stats'));
+  await visit('Top Artists', () => app.openTab('Top Artists'));
+  await visitSheet('How plays are counted');
+  await visit('History', () => app.tap('History'));
+  await visit('Settings', () => app.openTab('Settings'));
+  await visitSheet(/^Week starts on/);
+  await visitSheet('Delete all data');
+});
+
+test('the real build passes too, on a tour that calls no other origin', async ({ app, page }) => {
+  await app.open();
+  await app.row('Arcade').tap();
+  await audit(page, 'Library');
+  for (const tab of ['Playlists', 'Search', 'Stats', 'Settings']) {
+    await app.openTab(tab);
+    await audit(page, tab);
+  }
+  await app.tap('Delete all data');
+  await app.tap('Delete');
+  await expect(app.text('All data deleted')).toBeVisible();
+});

@@ -1,0 +1,170 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { BUILDS } from '../scripts/browser/serve';
+import { expect, test } from './support/fixtures';
+
+async function playHarbourLights(app) {
+  await app.openTab('Albums');
+  await app.row('Low Tide').tap();
+  await app.row('Harbour Lights').tap();
+  await expect.poll(async () => (await app.audio()).positionSec).toBeGreaterThan(0.2);
+  await app.tap(/^Open Now Playing/);
+}
+
+test('a song left at 1:40 waits under In progress, resumes at 1:37 and is counted', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await playHarbourLights(app);
+  await app.tap('Pause');
+  await app.scrubTo(0.5);
+  await expect(app.text('1:40')).toBeVisible();
+  await app.tap('Next');
+  await expect(app.text('Salt Air')).toBeVisible();
+
+  await page.reload();
+  await app.openTab('Playlists');
+  await app.row('In progress').tap();
+  await expect(app.text('1:40 / 3:20')).toBeVisible();
+  await app.row('Harbour Lights').tap();
+  await expect(app.text('Resumed at 1:37')).toBeVisible();
+  const resumed = await app.audio();
+  expect(resumed.paused).toBe(false);
+  expect(resumed.positionSec).toBeGreaterThanOrEqual(97);
+  expect(resumed.positionSec).toBeLessThan(100);
+  await expect
+    .poll(async () => (await app.audio()).positionSec)
+    .toBeGreaterThan(resumed.positionSec + 0.5);
+
+  await app.openTab('Stats');
+  await expect(app.button(/^Harbour Lights, .*Number 1, 1 play/)).toBeVisible();
+});
+
+test('a sample is audible, and does not clip', async ({ app, page }) => {
+  await app.open();
+  await playHarbourLights(app);
+  const { duration, peak, loudness } = await page.evaluate(async () => {
+    const bytes = await (await fetch(lastAudio.src)).arrayBuffer();
+    const sound = await new OfflineAudioContext(1, 1, 22_050).decodeAudioData(bytes);
+    const samples = sound.getChannelData(0);
+    return {
+      duration: sound.duration,
+      peak: samples.reduce((most, value) => Math.max(most, Math.abs(value)), 0),
+      loudness: Math.sqrt(samples.reduce((sum, value) => sum + value ** 2, 0) / samples.length),
+    };
+  });
+  expect(duration).toBeCloseTo(200, 1);
+  expect(loudness).toBeGreaterThan(0.04);
+  expect(peak).toBeLessThan(0.99);
+});
+
+test('the queue moves on at the end of a song, and a reload holds it without playing', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await playHarbourLights(app);
+  await app.scrubTo(0.965);
+  await expect(app.text('Salt Air')).toBeVisible({ timeout: 20_000 });
+  await app.tap('Pause');
+  await app.scrubTo(0.2);
+  await expect.poll(async () => (await app.audio()).positionSec).toBeGreaterThan(10);
+  const { positionSec } = await app.audio();
+  await app.tap('Close Now Playing');
+  await app.openTab('Stats');
+  await expect(app.button(/^Harbour Lights, .*1 play/)).toBeVisible();
+
+  await page.reload();
+  await expect(app.button('Open Now Playing: Salt Air')).toBeVisible();
+  expect((await app.audio()).paused).toBe(true);
+  await app.tap('Play');
+  await expect.poll(async () => (await app.audio()).positionSec).toBeGreaterThan(positionSec);
+  expect((await app.audio()).positionSec).toBeLessThan(positionSec + 5);
+  await app.tap('Next');
+  await expect(app.button('Open Now Playing: Driftwood')).toBeVisible();
+});
+
+test('rapid taps end on the last song tapped', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => {
+    for (const title of ['Arcade', 'Arrivals', 'Blossom']) {
+      document.querySelector(`[aria-label^="${title}, "]`).click();
+    }
+  });
+  await expect.poll(async () => (await app.audio()).positionSec).toBeGreaterThan(0.5);
+  await app.openTab('Stats');
+  await app.tap('History');
+  await expect(app.button(/not counted/)).toHaveText([/Blossom/]);
+});
+
+/** A second of silence, with a title if one is given. */
+function wavFile(name, title) {
+  const chunk = (id, ...parts) => {
+    const body = Buffer.concat(parts.map((part) => Buffer.from(part)));
+    return Buffer.concat([Buffer.from(id), Buffer.from(Uint32Array.of(body.length).buffer), body]);
+  };
+  const format = Buffer.from('01000100401f0000803e000002001000', 'hex');
+  const tags = title ? chunk('LIST', 'INFO', chunk('INAM', `${title}\0`)) : '';
+  const buffer = chunk(
+    'RIFF',
+    'WAVE',
+    chunk('fmt ', format),
+    tags,
+    chunk('data', Buffer.alloc(16_000)),
+  );
+  return { name, mimeType: 'audio/wav', buffer };
+}
+
+test('own files are added and kept, and each bad one is named', async ({ app, page }) => {
+  await app.open();
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap('Add music files');
+  await (
+    await chooser
+  ).setFiles([
+    { name: 'notes.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from('Not music at all') },
+    wavFile('one.wav', 'A Tagged Song'),
+    wavFile('A field recording.wav'),
+    wavFile('copy.wav', 'A Tagged Song'),
+  ]);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Added 2 songs.*notes\.mp3Not an audio file.*copy\.wavAlready in your library/,
+  );
+
+  await page.reload();
+  await app.openTab('Settings');
+  await page.getByRole('switch', { name: /^Hide sample songs/ }).tap();
+  await app.openTab('Library');
+  await expect(app.button(/, \d:\d\d$/)).toHaveText([/A field recording/, /A Tagged Song/]);
+  await app.row('A Tagged Song').tap();
+  await app.openTab('Stats');
+  await expect(app.button(/^A Tagged Song, .*1 play/)).toBeVisible();
+});
+
+test('a second tab says that the app is open elsewhere, until the first closes', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open();
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await page.close();
+  await second.getByRole('button', { name: 'Retry' }).tap();
+  await expect(second.getByText('Above the Weather')).toBeVisible();
+});
+
+test('in a wide window the app stays a phone-width column', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await app.open();
+  expect((await app.row('Arcade').boundingBox()).width).toBeLessThanOrEqual(430);
+});
+
+test('the normal build holds no stand-in', () => {
+  const folder = join(BUILDS.real, '_expo/static/js/web');
+  const code = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8'));
+  expect(code.filter((text) => text.includes('standInSetup'))).toHaveLength(0);
+  expect(code.filter((text) => text.includes('Sample Quartet'))).toHaveLength(1);
+});

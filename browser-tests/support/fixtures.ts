@@ -1,0 +1,88 @@
+import { expect, test as base } from '@playwright/test';
+import { AppPage } from '../../scripts/browser/app-page';
+import { BUILDS, serve } from '../../scripts/browser/serve';
+
+const START = Date.UTC(2027, 0, 6, 12);
+
+class TestedApp extends AppPage {
+  /** The real build, with its sample songs and real audio. */
+  async open() {
+    await this.page.addInitScript(() => {
+      globalThis.Audio = class extends Audio {
+        constructor(source) {
+          super(source);
+          globalThis.lastAudio = this;
+        }
+      };
+    });
+    await this.page.goto(this.urls.real);
+    await this.row('Above the Weather').waitFor();
+  }
+
+  /** The stand-in build, whose clock moves only in `wait`. */
+  async openStandIn(setup = {}) {
+    await this.page.addInitScript((given) => (globalThis.standInSetup = given), {
+      start: START,
+      ...setup,
+    });
+    await this.page.goto(this.urls.standIn);
+  }
+
+  /** What the browser is really playing. */
+  audio() {
+    return this.page.evaluate(() => ({
+      paused: lastAudio.paused,
+      positionSec: lastAudio.currentTime,
+    }));
+  }
+
+  player() {
+    return this.page.evaluate(() => standIn.player.trueState());
+  }
+
+  wait(seconds) {
+    return this.page.evaluate((given) => standIn.clock.advance(given), seconds);
+  }
+
+  /** On the stand-in: plays a song for a while, and skips. */
+  async listen(title, seconds) {
+    await this.row(title).tap();
+    await expect.poll(async () => (await this.player()).state).toBe('playing');
+    await this.button(`Open Now Playing: ${title}`).waitFor();
+    await this.wait(seconds);
+    await this.tap('Next');
+    await expect(this.button(`Open Now Playing: ${title}`)).toBeHidden();
+  }
+
+  async star(title) {
+    await this.longPress(this.row(title));
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Add to favourites' }).tap();
+    await this.button(`Play ${title}`).waitFor();
+  }
+}
+
+/** Every test also fails on an uncaught error, or on a request to any other origin. */
+export const test = base.extend({
+  urls: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
+    async ({}, use) => {
+      const [real, standIn] = await Promise.all([serve(BUILDS.real), serve(BUILDS.standIn)]);
+      await use({ real: real.url, standIn: standIn.url });
+      real.close();
+      standIn.close();
+    },
+    { scope: 'worker' },
+  ],
+  async app({ page, context, urls }, use) {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    context.on('request', (request) => {
+      const { origin, protocol } = new URL(request.url());
+      if (protocol !== 'data:' && !Object.values(urls).includes(origin)) faults.push(request.url());
+    });
+    await use(Object.assign(new TestedApp(page), { urls }));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
