@@ -38,7 +38,7 @@ test('a song left at 1:40 waits under In progress, resumes at 1:37 and is counte
     .toBeGreaterThan(resumed.positionSec + 0.5);
 
   await app.openTab('Stats');
-  await expect(app.button(/^Harbour Lights, .*Number 1, 1 play/)).toBeVisible();
+  await expect(app.button(/^Number 1, Harbour Lights, .*1 play/)).toBeVisible();
 });
 
 test('a sample is audible, and does not clip', async ({ app, page }) => {
@@ -73,16 +73,16 @@ test('the queue moves on at the end of a song, and a reload holds it without pla
   const { positionSec } = await app.audio();
   await app.tap('Close Now Playing');
   await app.openTab('Stats');
-  await expect(app.button(/^Harbour Lights, .*1 play/)).toBeVisible();
+  await expect(app.button(/^Number 1, Harbour Lights, .*1 play/)).toBeVisible();
 
   await page.reload();
-  await expect(app.button('Open Now Playing: Salt Air')).toBeVisible();
+  await expect(app.row('Open Now Playing: Salt Air')).toBeVisible();
   expect((await app.audio()).paused).toBe(true);
   await app.tap('Play');
   await expect.poll(async () => (await app.audio()).positionSec).toBeGreaterThan(positionSec);
   expect((await app.audio()).positionSec).toBeLessThan(positionSec + 5);
   await app.tap('Next');
-  await expect(app.button('Open Now Playing: Driftwood')).toBeVisible();
+  await expect(app.row('Open Now Playing: Driftwood')).toBeVisible();
 });
 
 test('rapid taps end on the last song tapped', async ({ app, page }) => {
@@ -139,7 +139,7 @@ test('own files are added and kept, and each bad one is named', async ({ app, pa
   await expect(app.button(/, \d:\d\d$/)).toHaveText([/A field recording/, /A Tagged Song/]);
   await app.row('A Tagged Song').tap();
   await app.openTab('Stats');
-  await expect(app.button(/^A Tagged Song, .*1 play/)).toBeVisible();
+  await expect(app.button(/^Number 1, A Tagged Song, .*1 play/)).toBeVisible();
 });
 
 test('a second tab says that the app is open elsewhere, until the first closes', async ({
@@ -150,7 +150,7 @@ test('a second tab says that the app is open elsewhere, until the first closes',
   await app.open();
   const second = await context.newPage();
   await second.goto(page.url());
-  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
   await page.close();
   await second.getByRole('button', { name: 'Retry' }).tap();
   await expect(second.getByText('Above the Weather')).toBeVisible();

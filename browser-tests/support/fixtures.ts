@@ -47,17 +47,22 @@ class TestedApp extends AppPage {
   /** On the stand-in: plays a song for a while, and skips. */
   async listen(title, seconds) {
     await this.row(title).tap();
-    await expect.poll(async () => (await this.player()).state).toBe('playing');
-    await this.button(`Open Now Playing: ${title}`).waitFor();
+    await this.page.waitForFunction((wanted) => {
+      const { trackId, state } = standIn.player.trueState();
+      return state === 'playing' && standIn.library.peek(trackId).title === wanted;
+    }, title);
+    // The app has to have seen the start before the clock runs.
+    await this.page.waitForTimeout(300);
+    await this.row(`Open Now Playing: ${title}`).waitFor();
     await this.wait(seconds);
     await this.tap('Next');
-    await expect(this.button(`Open Now Playing: ${title}`)).toBeHidden();
+    await expect(this.row(`Open Now Playing: ${title}`)).toBeHidden();
   }
 
   async star(title) {
     await this.longPress(this.row(title));
     await this.page.getByRole('dialog').getByRole('button', { name: 'Add to favourites' }).tap();
-    await this.button(`Play ${title}`).waitFor();
+    await this.row(`Play ${title}`).waitFor();
   }
 }
 

@@ -11,8 +11,8 @@ if (process.env.EXPO_PUBLIC_LIBRARY === 'stand-in') {
 }
 
 module.exports = withNativeWind(config, {
-  input: './src/theme/tailwind.css',
-  configPath: './tailwind.config.ts',
+  input: require.resolve('./src/theme/tailwind.css'),
+  configPath: require.resolve('./tailwind.config.ts'),
   // NativeWind's rem is 14 on phones and 16 in a browser. This makes them agree.
   inlineRem: 16,
   disableTypeScriptGeneration: true,

@@ -41,7 +41,7 @@ export async function look(phone: SimulatedPhone, request: LookRequest): Promise
   };
 }
 
-export async function readWholeHistory({ history }: Core): Promise<PlaySession[]> {
+async function readWholeHistory({ history }: Core): Promise<PlaySession[]> {
   const sessions: PlaySession[] = [];
   let cursor: HistoryCursor | null = null;
   do {

@@ -115,8 +115,8 @@ test('acceptance 8: three plays rank above two', async () => {
   }
   await openTab('Stats');
   expect(labelsMatching(/Number \d/)).toEqual([
-    expect.stringMatching(/^Paper Boats, .*Number 1, 3 plays/),
-    expect.stringMatching(/^Salt Air, .*Number 2, 2 plays/),
+    expect.stringMatching(/^Number 1, Paper Boats, .*3 plays/),
+    expect.stringMatching(/^Number 2, Salt Air, .*2 plays/),
   ]);
 });
 

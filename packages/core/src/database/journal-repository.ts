@@ -132,7 +132,9 @@ export class JournalRepository {
 
   private async select<Selected extends StampedEdit>(query: Sql): Promise<Selected[]> {
     const rows = await this.db.all<EditRow>(query);
-    return rows.map((row) => ({ ...row, value: JSON.parse(row.value ?? 'null') }) as Selected);
+    return rows.map(
+      (row) => ({ ...row, value: JSON.parse(row.value ?? 'null') as unknown }) as Selected,
+    );
   }
 }
 

@@ -2,7 +2,7 @@ import type { Clock } from '../types/clock';
 import type { Instant } from '../types/records';
 import { Refusal } from './errors';
 
-export const SERVICE_TIMEOUT_MS = 8000;
+const SERVICE_TIMEOUT_MS = 8000;
 
 export const systemClock: Clock = {
   now: () => Date.now(),

@@ -18,7 +18,7 @@ export function BlankSlate({ icon, title, text, children }: BlankSlateProps): Re
         <Icon name={icon} size={32} tone="secondary" />
       </View>
       {title && (
-        <AppText variant="title" role="heading" className="text-center">
+        <AppText variant="title" role="heading" aria-level={1} className="text-center">
           {title}
         </AppText>
       )}

@@ -25,7 +25,13 @@ export function DetailHeader({ list, cover, title, byline }: DetailHeaderProps):
   return (
     <View className="items-center gap-1 px-6 pb-2">
       {cover}
-      <AppText variant="title" role="heading" numberOfLines={3} className="mt-3 text-center">
+      <AppText
+        variant="title"
+        role="heading"
+        aria-level={1}
+        numberOfLines={3}
+        className="mt-3 text-center"
+      >
         {title}
       </AppText>
       {byline && (

@@ -5,7 +5,7 @@ import { useLoadedItem } from '../hooks/use-loaded-item';
 import { usePlayerStatus } from '../stores/core-stores';
 import { attempt } from '../stores/notices';
 import { useCore } from '../stores/running-app';
-import { artistText, titleOf } from '../text/names';
+import { artistText, spoken, titleOf } from '../text/names';
 import { AppText } from './app-text';
 import { IconButton } from './controls/icon-button';
 import { StarButton } from './controls/star-button';
@@ -20,13 +20,14 @@ export function MiniPlayer({ onOpen }: { onOpen: () => void }): ReactElement | n
   if (!item) return null;
 
   const title = titleOf(item.label);
+  const artist = artistText(item.label.artistName);
   return (
-    <View testID="mini-player" className="bg-field">
+    <View className="bg-card">
       <PlayedSoFar />
       <View className="flex-row items-center pr-2">
         <Pressable
           role="button"
-          aria-label={t('openNowPlaying', { title })}
+          aria-label={spoken(t('openNowPlaying', { title }), artist)}
           onPress={onOpen}
           className="flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
         >
@@ -36,7 +37,7 @@ export function MiniPlayer({ onOpen }: { onOpen: () => void }): ReactElement | n
               {title}
             </AppText>
             <AppText variant="small" numberOfLines={1}>
-              {artistText(item.label.artistName)}
+              {artist}
             </AppText>
           </View>
         </Pressable>

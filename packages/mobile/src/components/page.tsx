@@ -27,7 +27,12 @@ export function Page({ title, isPushed, actions, children }: PageProps): ReactEl
         )}
         <View className="flex-1">
           {title && (
-            <AppText variant={isPushed ? 'heading' : 'title'} role="heading" numberOfLines={1}>
+            <AppText
+              variant={isPushed ? 'heading' : 'title'}
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+            >
               {title}
             </AppText>
           )}

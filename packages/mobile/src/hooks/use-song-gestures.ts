@@ -1,12 +1,14 @@
 import type { TrackList, TrackSummary } from '@library-manager/core';
 import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
 import { attempt } from '../stores/notices';
 import { useCore } from '../stores/running-app';
-import { showSongSheet } from '../stores/song-sheets';
+import { showSongSheet, useSongSheet } from '../stores/song-sheets';
 
 interface SongGestures {
   onPress: () => void;
   onLongPress: () => void;
+  onTouchEnd: (event: GestureResponderEvent) => void;
   /** The long press, for screen readers. */
   menuAction: { label: string; run: () => void };
 }
@@ -22,6 +24,10 @@ export function useSongGestures(track: TrackSummary, list: TrackList, index: num
   return {
     onPress: track.available ? () => attempt(playback.play({ ...place, mode })) : openMenu,
     onLongPress: openMenu,
+    // A browser turns the lifting finger into a click, which would land on the menu it opened.
+    onTouchEnd(event) {
+      if (useSongSheet.getState().sheet) event.preventDefault();
+    },
     menuAction: { label: t('options'), run: openMenu },
   };
 }

@@ -102,7 +102,8 @@ export class LibraryMirror {
       total = page.total;
       done += page.records.length;
       unreadable += page.records.length - records.length;
-      if (isFirstImport) this.status.setState({ progress: { done, total } });
+      // One page is over before a progress bar could be read.
+      if (isFirstImport && total > PAGE_TRACKS) this.status.setState({ progress: { done, total } });
     }
     this.status.setState({ unreadable });
     return done;

@@ -125,9 +125,9 @@ export class PlayQueue {
 
   /** The current track stays where it is, and the order changes round it. */
   async setShuffled(shuffled: boolean): Promise<void> {
-    const { current } = this.cursor;
-    if (current?.step == null || this.cursor.length === 0) return;
-    const index = this.indexAt(current.step);
+    const { current, step } = this;
+    if (current === null || step === null || this.cursor.length === 0) return;
+    const index = this.indexAt(step);
     await this.update({
       shuffle: shuffled ? this.newShuffle(index) : null,
       current: { ...current, step: shuffled ? 0 : index },

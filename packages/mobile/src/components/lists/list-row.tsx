@@ -13,7 +13,7 @@ export interface RowAction {
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-checked' | 'onLongPress'
+  'role' | 'aria-checked' | 'onLongPress' | 'onTouchEnd'
 > {
   title: string;
   subtitle?: string;

@@ -58,7 +58,8 @@ export function ListThumb({ progress, onJump }: ListThumbProps): ReactElement {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute bottom-0 right-0 top-0 w-11"
+      // It starts below the first row, where a list's header keeps its own controls.
+      className="absolute bottom-0 right-0 top-12 w-11"
       onLayout={({ nativeEvent }) =>
         setTravel(Math.max(1, nativeEvent.layout.height - THUMB_HEIGHT))
       }

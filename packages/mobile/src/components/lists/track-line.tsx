@@ -15,6 +15,7 @@ export interface TrackLineProps extends Omit<
   track: TrackSummary;
   /** Before the cover. */
   prefix?: ReactNode;
+  spokenPrefix?: string;
   /** Read out after the title and the artist. */
   spokenDetail?: string;
   /** For rows that are about the past, and not about what is loaded now. */
@@ -25,6 +26,7 @@ export interface TrackLineProps extends Omit<
 export function TrackLine({
   track,
   prefix,
+  spokenPrefix,
   spokenDetail,
   hidesSpeaker,
   trailing,
@@ -44,9 +46,10 @@ export function TrackLine({
       titleTone={absence ? 'faint' : motion ? 'heading' : 'body'}
       subtitle={dotted(absence, artist)}
       spokenLabel={spoken(
+        spokenPrefix,
         title,
-        artist,
         absence,
+        artist,
         spokenDetail,
         motion === 'playing' && t('playing'),
       )}
@@ -61,7 +64,7 @@ export function TrackLine({
       trailing={
         <>
           {motion && (
-            <Icon name={motion === 'playing' ? 'volume-2' : 'volume'} size={14} tone="heading" />
+            <Icon name="volume-2" size={14} tone={motion === 'playing' ? 'heading' : 'faint'} />
           )}
           {trailing}
         </>

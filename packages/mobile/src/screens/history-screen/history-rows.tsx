@@ -38,6 +38,8 @@ export function SessionRow({ entry: { session, track } }: { entry: HistoryEntry 
   });
   const time = dateText(session.startedAt, 'time');
 
+  const heard = timeSpan(session.heardSec);
+
   async function remove(): Promise<void> {
     const removed = await history.remove(session.id);
     if (removed) offerUndo(t('deleted'), () => history.restore(removed));
@@ -52,7 +54,7 @@ export function SessionRow({ entry: { session, track } }: { entry: HistoryEntry 
           index={0}
           hidesSpeaker
           actions={[action]}
-          spokenDetail={spoken(time, verdict)}
+          spokenDetail={spoken(verdict, time, heard)}
           footer={
             <View className="flex-row items-center gap-1">
               <Icon
@@ -71,7 +73,7 @@ export function SessionRow({ entry: { session, track } }: { entry: HistoryEntry 
                 {time}
               </AppText>
               <AppText variant="small" tone="faint" tabular>
-                {timeSpan(session.heardSec)}
+                {heard}
               </AppText>
             </View>
           }

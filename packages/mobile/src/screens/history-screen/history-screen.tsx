@@ -27,7 +27,7 @@ export function HistoryScreen(): ReactElement {
     >
       <FlashList
         data={rows}
-        keyExtractor={(row) => ('session' in row ? row.session.id : String(row.start))}
+
         getItemType={(row) => ('session' in row ? 'session' : 'day')}
         renderItem={({ item }) =>
           'session' in item ? <SessionRow entry={item} /> : <DayHeading day={item} />

@@ -7,7 +7,7 @@ import { Cover } from '../../components/cover';
 import { accessibleActions } from '../../components/lists/list-row';
 import { ProgressLine } from '../../components/progress-line';
 import { useSongGestures } from '../../hooks/use-song-gestures';
-import { clockTime, timeSpan } from '../../text/durations';
+import { timeSpan } from '../../text/durations';
 import { artistText, titleOf } from '../../text/names';
 
 const TILE_SIZE = 92;
@@ -23,19 +23,16 @@ export function ShelfTile({ track, list, index }: ShelfTileProps): ReactElement 
   const { menuAction, ...gestures } = useSongGestures(track, list, index);
   const title = titleOf(track);
   const place = list.kind === 'inProgress' ? track.place : null;
-  const byline = place
+  const usualByline = place
     ? t('timeLeft', { span: timeSpan(track.durationSec - place.positionSec) })
     : artistText(track.artistName);
+  const byline = track.available ? usualByline : t('common:unavailable');
   return (
     <Pressable
       {...gestures}
       {...accessibleActions([menuAction])}
       role="button"
-      aria-label={
-        place
-          ? t('resumeTile', { title, time: clockTime(place.positionSec) })
-          : t('playTile', { title })
-      }
+      aria-label={t(place ? 'resumeTile' : 'playTile', { title, byline })}
       className="active:opacity-60"
       style={{ width: TILE_SIZE }}
     >
@@ -51,7 +48,7 @@ export function ShelfTile({ track, list, index }: ShelfTileProps): ReactElement 
         {title}
       </AppText>
       <AppText variant="small" numberOfLines={1}>
-        {track.available ? byline : t('common:unavailable')}
+        {byline}
       </AppText>
     </Pressable>
   );

@@ -49,7 +49,12 @@ export function NowPlayingScreen({
                 label={t('close')}
                 onPress={navigation.goBack}
               />
-              <AppText variant="capitals" role="heading" className="flex-1 text-center">
+              <AppText
+                variant="capitals"
+                role="heading"
+                aria-level={1}
+                className="flex-1 text-center"
+              >
                 {t('title')}
               </AppText>
             </View>

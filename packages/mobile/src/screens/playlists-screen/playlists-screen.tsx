@@ -54,7 +54,7 @@ export function PlaylistsScreen(): ReactElement {
       ) : (
         <FlashList
           data={playlists}
-          keyExtractor={({ id }) => id}
+
           renderItem={({ item }) => <PlaylistLink playlist={item} />}
           ListHeaderComponent={PinnedRows}
           ListEmptyComponent={

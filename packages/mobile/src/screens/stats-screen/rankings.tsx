@@ -1,6 +1,6 @@
 import type { RankBy, Report, TrackList } from '@library-manager/core';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
@@ -10,7 +10,13 @@ import { IconButton } from '../../components/controls/icon-button';
 import { Toggle } from '../../components/controls/toggle';
 import { Cover } from '../../components/cover';
 import { ListRow, ROW_COVER_SIZE } from '../../components/lists/list-row';
-import { Rank, spokenTally, TallyFigures, TrackTallyRow } from '../../components/lists/tally-row';
+import {
+  Rank,
+  spokenRank,
+  spokenTally,
+  TallyFigures,
+  TrackTallyRow,
+} from '../../components/lists/tally-row';
 import { useTabNavigation } from '../../hooks/use-tab-navigation';
 import { attempt } from '../../stores/notices';
 import { useCore } from '../../stores/running-app';
@@ -32,10 +38,10 @@ export function Rankings({ report, rankBy, onRankBy, children }: RankingsProps):
   const { t } = useTranslation('stats');
   const { playback } = useCore();
   const [shown, setShown] = useState<(typeof RANKINGS)[number]>('tracks');
-  const list: TrackList = {
-    kind: 'tracks',
-    trackIds: report.topTracks.map(({ trackId }) => trackId),
-  };
+  const list = useMemo(
+    (): TrackList => ({ kind: 'tracks', trackIds: report.topTracks.map(({ trackId }) => trackId) }),
+    [report.topTracks],
+  );
   const controls = (
     <>
       <Chips
@@ -95,15 +101,15 @@ function ArtistTallyRow({ artist, index }: { artist: RankedArtist; index: number
   return (
     <ListRow
       title={name}
-      spokenLabel={spoken(name, spokenTally(artist, { index, movement }))}
+      spokenLabel={spoken(spokenRank(index), name, spokenTally(artist, movement))}
       onPress={() => navigation.navigate('Artist', { artistKey })}
       leading={
         <>
-          <Rank index={index} movement={movement} />
+          <Rank index={index} />
           <Cover artworkUrl={artist.artworkUrl} size={ROW_COVER_SIZE} icon="user" round />
         </>
       }
-      trailing={<TallyFigures tally={artist} />}
+      trailing={<TallyFigures tally={artist} movement={movement} />}
     />
   );
 }

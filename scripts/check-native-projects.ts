@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { runCommand } from './run-command';
+import { MOBILE, ROOT, runExpo } from './run-expo';
+
+// Inside the checkout, so that the copy finds the installed packages.
+const SCRATCH = join(ROOT, '.cache/prebuild');
+const PROJECT_FILES = ['app.config.ts', 'package.json', 'assets', 'modules'];
+
+function read(file: string): string {
+  return readFileSync(join(SCRATCH, file), 'utf8');
+}
+
+function prebuild(env: NodeJS.ProcessEnv = {}): void {
+  rmSync(SCRATCH, { recursive: true, force: true });
+  for (const file of PROJECT_FILES)
+    cpSync(join(MOBILE, file), join(SCRATCH, file), { recursive: true });
+  runExpo(['prebuild', '--no-install'], env, SCRATCH);
+}
+
+function linkedModules(platform: string): string {
+  const autolinking = require.resolve('expo/bin/autolinking');
+  const args = [autolinking, 'resolve', '--platform', platform, '--json'];
+  return execFileSync(process.execPath, args, { cwd: MOBILE, encoding: 'utf8' });
+}
+
+const CHECKS: Record<string, () => void> = {
+  'both phones have a bundle'() {
+    for (const platform of ['ios', 'android']) {
+      const bundles = readdirSync(join(ROOT, `dist/${platform}/_expo/static/js/${platform}`));
+      assert.equal(bundles.length, 1);
+    }
+  },
+  'the native module is linked on both phones'() {
+    assert.match(linkedModules('apple'), /"PhoneMusicModule"/);
+    assert.match(linkedModules('android'), /app\.librarymanager\.phonemusic\.PhoneMusicModule/);
+  },
+  'iOS asks for the music library and nothing else'() {
+    prebuild();
+    const plist = read('ios/LibraryManager/Info.plist');
+    assert.deepEqual(plist.match(/NS\w+UsageDescription/g), ['NSAppleMusicUsageDescription']);
+    assert.match(plist, /<string>librarymanager<\/string>/);
+    assert.doesNotMatch(plist, /UIBackgroundModes/);
+  },
+  'iOS has its iCloud container'() {
+    assert.match(read('ios/LibraryManager/LibraryManager.entitlements'), /ubiquity-container/);
+  },
+  'Android asks only for what it uses'() {
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    const asked = [...manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"([^>]*)>/g)]
+      .filter(([, , attributes]) => !attributes?.includes('"remove"'))
+      .map(([, name]) => name);
+    assert.deepEqual(asked.sort(), [
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_AUDIO',
+      'VIBRATE',
+    ]);
+    assert.match(manifest, /foregroundServiceType="mediaPlayback"/);
+    assert.match(manifest, /android:scheme="librarymanager"/);
+  },
+  'a build without iCloud has no entitlement'() {
+    prebuild({ APP_ICLOUD: 'off' });
+    assert.doesNotMatch(read('ios/LibraryManager/LibraryManager.entitlements'), /icloud/i);
+  },
+};
+
+runCommand(async () => {
+  for (const [name, check] of Object.entries(CHECKS)) {
+    check();
+    console.log(`ok: ${name}`);
+  }
+  rmSync(SCRATCH, { recursive: true });
+});
