@@ -41,6 +41,14 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/packages/mobile/tests/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver.js',
+      // Metro reads these from source, where the worklets plugin can recognise their gestures.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^react-native-reorderable-list$':
+          '<rootDir>/node_modules/react-native-reorderable-list/src',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/packages/mobile/tests/support/mock-platform.ts'],
       transform: { ...expoPreset.transform, '\\.[jt]sx?$': babel },

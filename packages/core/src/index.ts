@@ -13,7 +13,7 @@ export type { PreferenceValues } from './services/settings/preferences';
 export { writeHistoryCsv } from './services/statistics/history-csv';
 export { verdictOn, type HistoryDay } from './services/statistics/listening-history';
 export type { Bar, Movement, Report, ReportRequest } from './services/statistics/statistics';
-export type { SyncStatus } from './services/sync/cloud-sync';
+export type { SyncStatus } from './services/sync/sync-scheduler';
 export { clamp, withItemMoved } from './support/collections';
 export { Refusal } from './support/errors';
 export { scramble, seededRandom } from './support/seeded-random';

@@ -21,7 +21,7 @@ import { Playlists } from './services/playlists/playlists';
 import { Preferences } from './services/settings/preferences';
 import { ListeningHistory } from './services/statistics/listening-history';
 import { Statistics } from './services/statistics/statistics';
-import { CloudSync } from './services/sync/cloud-sync';
+import { SyncScheduler } from './services/sync/sync-scheduler';
 import { Editor } from './services/sync/editor';
 import type { Clock } from './types/clock';
 import type { CoreEvents } from './types/events';
@@ -59,7 +59,7 @@ export interface Core {
   statistics: Statistics;
   history: ListeningHistory;
   preferences: Preferences;
-  sync: CloudSync;
+  sync: SyncScheduler;
 }
 
 /** Opens the database and wires the services. Nothing runs until `lifecycle.enterForeground`. */
@@ -75,7 +75,7 @@ export async function openCore(ports: Ports): Promise<Core> {
   const library = new CachedLibrary(context, source, gate, refresher);
   const mirror = new LibraryMirror(context, source, refresher, chores);
   const reconciler = new Reconciler(context, library, refresher, chores);
-  const sync = new CloudSync(context, ports.cloud, chores);
+  const sync = new SyncScheduler(context, ports.cloud, chores);
 
   const tracker = new SessionTracker(context, player.outlivesApp);
   const queue = new PlayQueue(context);

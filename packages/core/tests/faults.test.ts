@@ -49,7 +49,9 @@ test('an edit that fills the disk is refused whole', async () => {
   const phone = await openPhone();
   const id = await phone.core.playlists.create('Kept', ['a']);
   await phone.driver.exec('PRAGMA max_page_count = 1');
-  await expect(phone.core.playlists.addTracks(id, Array(4000).fill('b'))).rejects.toThrow('full');
+  await expect(phone.core.playlists.addTracks(id, Array(4000).fill('b'))).rejects.toMatchObject({
+    code: 'SQLITE_FULL',
+  });
   expect(await idsOf(phone, { kind: 'playlist', playlistId: id })).toEqual(['a']);
 });
 

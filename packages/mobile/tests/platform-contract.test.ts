@@ -265,6 +265,18 @@ describe('only on iOS', () => {
     expect(native.state).toBe('stopped');
   });
 
+  test('a play does not look like a changed library, but a removed song does', async () => {
+    const { native, source, lose } = await open('iOS');
+    const revisionAt = (seconds) => {
+      native.getRevision = async () => `${seconds}`;
+      return source.getRevision();
+    };
+    const first = await revisionAt(7200);
+    expect(await revisionAt(7400)).toBe(first);
+    lose('t1');
+    expect(await revisionAt(7500)).not.toBe(first);
+  });
+
   test('a catalogue song has a label and no id', async () => {
     const { native, player } = await open('iOS');
     native.change({ queue: [{ ...native.songs[0], id: '0' }], state: 'playing' });

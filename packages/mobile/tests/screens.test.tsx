@@ -80,7 +80,7 @@ describe('favourites', () => {
 describe('links and quick actions', () => {
   const openLink = async (url) => {
     await act(async () =>
-      Linking.addEventListener.mock.calls.slice(-2).forEach(([, listener]) => listener({ url })),
+      Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })),
     );
     await rest();
   };

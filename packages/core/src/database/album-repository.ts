@@ -4,6 +4,8 @@ import type { AlbumList, AlbumSummary, PageRequest } from '../types/library';
 import { asTable, type Connection } from './connection';
 import { bestMatchingRefs, matchingRefs, paged } from './search-query';
 
+/** Stands for the artist of a compilation. */
+const SORTS_LAST = '\u{10FFFF}';
 const ALBUMS = sql`FROM albums WHERE true`;
 const ALBUM_SUMMARY = sql`album_key AS albumKey, title, artist_name AS artistName,
   artwork_url AS artworkUrl, year, track_count AS trackCount`;
@@ -27,19 +29,21 @@ export class AlbumRepository {
     return this.db.count(albumRefs(list));
   }
 
-  /** Works the albums out again from the available tracks. */
+  /** Groups the available tracks within an index, and describes each album by its first. */
   async rebuild(): Promise<void> {
     const albums = await this.db.all<AlbumSummary>(sql`
-      SELECT album_key AS albumKey, max(album_title) AS title,
-        coalesce(max(album_artist), iif(min(artist_key) = max(artist_key), min(artist_name), NULL))
-          AS artistName,
-        max(artwork_url) AS artworkUrl, max(year) AS year, count(*) AS trackCount
-      FROM track_cache WHERE available AND album_key IS NOT NULL GROUP BY album_key`);
+      SELECT album_key AS albumKey, album_title AS title, artwork_url AS artworkUrl, year,
+        coalesce(album_artist, iif(hasOneArtist, artist_name, NULL)) AS artistName, trackCount
+      FROM (
+        SELECT min(ref) AS ref, count(*) AS trackCount,
+          min(artist_key) = max(artist_key) AS hasOneArtist
+        FROM track_cache WHERE available AND album_key IS NOT NULL GROUP BY album_key
+      ) CROSS JOIN track_cache USING (ref)`);
     const rows = asTable(
       albums.map((album) => ({
         ...album,
         text: searchTextOf(album.title, album.artistName ?? ''),
-        sort: searchTextOf(album.artistName ?? '', album.title),
+        sort: searchTextOf(album.artistName ?? SORTS_LAST, album.title),
       })),
       ['albumKey', 'title', 'artistName', 'artworkUrl', 'year', 'trackCount', 'text', 'sort'],
     );

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { searchTextOf } from '../support/fold-text';
 import type { ArtistList, ArtistSummary, PageRequest } from '../types/library';
 import { asTable, type Connection } from './connection';
@@ -6,17 +6,23 @@ import { bestMatchingRefs, matchingRefs, paged } from './search-query';
 
 const ARTISTS = sql`FROM artists WHERE true`;
 const BY_NAME = sql`SELECT ref FROM artists ORDER BY search_text`;
-const FROM_TRACKS = sql`
-  SELECT artist_key AS artistKey, min(artist_name) AS name, max(artwork_url) AS artworkUrl,
-    sum(available) AS trackCount
-  FROM track_cache`;
+
+/** Groups tracks within an index, and describes each artist by their first. */
+function artistsAmong(tracks: Sql): Sql {
+  return sql`
+    SELECT artist_key AS artistKey, artist_name AS name, artwork_url AS artworkUrl, trackCount
+    FROM (
+      SELECT min(ref) AS ref, sum(available) AS trackCount
+      FROM track_cache WHERE ${tracks} GROUP BY artist_key
+    ) CROSS JOIN track_cache USING (ref)`;
+}
 
 export class ArtistRepository {
   constructor(private readonly db: Connection) {}
 
   /** Also finds an artist whose tracks have all left the library, since statistics name them. */
   find(artistKey: string): Promise<ArtistSummary | null> {
-    return this.db.first(sql`${FROM_TRACKS} WHERE artist_key = ${artistKey} GROUP BY artist_key`);
+    return this.db.first(artistsAmong(sql`artist_key = ${artistKey}`));
   }
 
   page({ term }: ArtistList, page: PageRequest): Promise<ArtistSummary[]> {
@@ -33,9 +39,7 @@ export class ArtistRepository {
 
   /** Works the artists out again from the available tracks. */
   async rebuild(): Promise<void> {
-    const artists = await this.db.all<ArtistSummary>(
-      sql`${FROM_TRACKS} GROUP BY artist_key HAVING trackCount > 0`,
-    );
+    const artists = await this.db.all<ArtistSummary>(artistsAmong(sql`available`));
     const rows = asTable(
       artists.map((artist) => ({ ...artist, text: searchTextOf(artist.name) })),
       ['artistKey', 'name', 'artworkUrl', 'trackCount', 'text'],

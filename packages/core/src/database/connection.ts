@@ -52,7 +52,9 @@ function boundValues(query: Sql): SqlValue[] {
  * about twenty times slower in the app, where every call crosses to another thread.
  */
 export function asTable<Row>(rows: readonly Row[], fields: readonly (keyof Row & string)[]): Sql {
-  const columns = raw(fields.map((field, index) => `cells ->> ${index} AS "${field}"`).join(', '));
+  const columns = raw(
+    fields.map((field, index) => `cells ->> '$[${index}]' AS "${field}"`).join(', '),
+  );
   const json = JSON.stringify(rows.map((row) => fields.map((field) => row[field])));
   // The offset stops SQLite from merging the two selects, which would parse a row for each column.
   return sql`(SELECT ${columns}

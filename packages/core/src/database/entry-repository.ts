@@ -3,6 +3,9 @@ import type { PlaylistEntry, TrackSummary } from '../types/records';
 import { asTable, type Connection, type Stored } from './connection';
 import { refOf, TRACK_SUMMARY, withAvailability } from './track-columns';
 
+// Entries are stored by id, so that order costs no sort.
+const ID_ORDERS = { position: sql`position`, added: sql`added_at, id`, id: sql`id` };
+
 export interface ListedEntry extends TrackSummary {
   entryId: string;
 }
@@ -20,10 +23,10 @@ export class EntryRepository {
     return rows.map(withAvailability);
   }
 
-  listIds(playlistId: string, order: 'position' | 'added'): Promise<string[]> {
+  listIds(playlistId: string, order: keyof typeof ID_ORDERS): Promise<string[]> {
     return this.db.values(sql`
       SELECT id AS value FROM playlist_entries WHERE playlist_id = ${playlistId}
-      ORDER BY ${order === 'position' ? sql`position` : sql`added_at, id`}`);
+      ORDER BY ${ID_ORDERS[order]}`);
   }
 
   async lastAddedAt(playlistId: string): Promise<number> {
@@ -47,13 +50,12 @@ export class EntryRepository {
       WHERE (playlist_id, id) IN ${asTable(entries, ['playlistId', 'id'])}`);
   }
 
-  /** Rewrites the positions as 0 to n − 1. */
+  /** Rewrites the positions as 0 to n − 1. Every id must be one of the playlist's entries. */
   setOrder(playlistId: string, entryIds: string[]): Promise<void> {
+    // An upsert that always meets a conflict takes half the time of UPDATE … FROM.
     return this.db.run(sql`
-      UPDATE playlist_entries SET position = wanted.key
-      FROM (SELECT key, value, ${playlistId} AS playlist
-        FROM json_each(${JSON.stringify(entryIds)}) LIMIT -1 OFFSET 0) wanted
-      WHERE (playlist_id, playlist_entries.id) = (wanted.playlist, wanted.value)
-        AND position != wanted.key`);
+      INSERT INTO playlist_entries
+      SELECT ${playlistId}, value, 0, key, 0 FROM json_each(${JSON.stringify(entryIds)}) WHERE true
+      ON CONFLICT DO UPDATE SET position = excluded.position WHERE position != excluded.position`);
   }
 }

@@ -18,7 +18,7 @@ export async function migrate(driver: SqlDriver): Promise<void> {
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -32000;
-    PRAGMA wal_autocheckpoint = 4000;
+    PRAGMA wal_autocheckpoint = 8000;
     PRAGMA journal_size_limit = 8000000;
   `);
   for (const [index, script] of SCHEMA_STEPS.entries()) {

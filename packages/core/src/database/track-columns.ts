@@ -5,6 +5,9 @@ export const TRACK_SUMMARY = sql`
   track.track_id AS trackId, track.title, track.artist_name AS artistName,
   track.duration_sec AS durationSec, track.artwork_url AS artworkUrl, track.available`;
 
+/** Artist, album, then disc and track: the search text without its first line, the title. */
+export const ARTIST_ORDER = sql`substr(search_text, instr(search_text, char(10)) + 1), album_position`;
+
 export function withAvailability<Row extends { available: 0 | 1 }>(
   row: Row,
 ): Omit<Row, 'available'> & { available: boolean } {

@@ -3,13 +3,14 @@ import type { FavouritesOrder, PageRequest, TrackList } from '../types/library';
 import type { Instant } from '../types/records';
 import { isInProgressAt } from './resume-point-repository';
 import { bestMatchingRefs, matchingRefs, paged } from './search-query';
+import { ARTIST_ORDER } from './track-columns';
 
 const RECENT_TRACKS = 200;
 const RECENT_SESSIONS = 2000;
 const LIBRARY = sql`FROM track_cache WHERE available = 1`;
 const ORDERS: Record<FavouritesOrder, Sql> = {
   title: sql`search_text`,
-  artist: sql`artist_sort, album_position`,
+  artist: ARTIST_ORDER,
   starred: sql`added_at DESC`,
 };
 

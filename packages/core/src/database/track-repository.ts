@@ -4,7 +4,7 @@ import type { TrackDescription } from '../types/edits';
 import type { TrackRecord } from '../types/library';
 import type { Instant, TrackCache } from '../types/records';
 import { asList, asTable, type Connection, type Stored } from './connection';
-import { TRACK_SUMMARY, withAvailability } from './track-columns';
+import { ARTIST_ORDER, TRACK_SUMMARY, withAvailability } from './track-columns';
 import { DESCRIBED_COLUMNS, toTrackCacheRow } from './track-row';
 
 const FIRST_SCAN = 1;
@@ -15,9 +15,9 @@ const INCOMING = raw(DESCRIBED_COLUMNS.map((column) => `excluded.${column}`).joi
 // Built once the first import is in: that is several times quicker than growing them row by row.
 const BROWSING_INDEXES = {
   tracks_by_title: '(available, search_text)',
-  tracks_by_artist: '(available, artist_sort, album_position)',
-  tracks_of_artist: '(artist_key)',
-  tracks_of_album: '(album_key)',
+  tracks_by_artist: `(available, ${ARTIST_ORDER.sql})`,
+  tracks_of_artist: '(artist_key, available)',
+  tracks_of_album: '(album_key, available, artist_key)',
 
   tracks_by_service_date: '(service_played_at) WHERE service_played_at IS NOT NULL',
 };

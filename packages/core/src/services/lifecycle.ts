@@ -6,7 +6,7 @@ import type { AccessGate } from './library/access-gate';
 import type { LibraryMirror } from './library/library-mirror';
 import type { Playback } from './playback/playback';
 import type { PlaybackMonitor } from './playback/playback-monitor';
-import type { CloudSync } from './sync/cloud-sync';
+import type { SyncScheduler } from './sync/sync-scheduler';
 import { SYNCED_TOPICS } from './sync/exchange';
 
 export interface LifecycleParts {
@@ -15,7 +15,7 @@ export interface LifecycleParts {
   mirror: LibraryMirror;
   monitor: PlaybackMonitor;
   playback: Playback;
-  sync: CloudSync;
+  sync: SyncScheduler;
   chores: Chores;
 }
 

@@ -62,8 +62,10 @@ export async function press(name, role = 'button') {
   await rest();
 }
 
-export function openTab(name) {
-  return press(name, 'tab');
+export async function openTab(name) {
+  await press(name, 'tab');
+  // The tab view changes its state once more, on a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 
 export async function type(label, text) {

@@ -13,7 +13,6 @@ const LIBRARY = `
     year INTEGER,
     store_id TEXT,
     search_text TEXT NOT NULL,
-    artist_sort TEXT AS (substr(search_text, instr(search_text, char(10)) + 1)),
     artist_key TEXT NOT NULL,
     album_key TEXT,
     service_played_at INTEGER,

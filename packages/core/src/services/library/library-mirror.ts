@@ -11,7 +11,9 @@ import { linkLooseEdits } from '../sync/link-tracks';
 import { readRecords } from './read-records';
 import type { TrackRefresher } from './track-refresher';
 
-const PAGE_TRACKS = 2500;
+/** One transaction. Each commit writes most of the id index again, so they are kept few. */
+const PAGE_TRACKS = 5000;
+const LOOK_UP_TRACKS = 500;
 
 export interface MirrorStatus {
   /** False until the library has been copied once. */
@@ -112,7 +114,7 @@ export class LibraryMirror {
   /** Pages can shift during a scan, so a track that it missed is asked for by name. */
   private async confirmMissing(scan: number): Promise<void> {
     const missed = await this.context.storage.read(({ tracks }) => tracks.listMissedByScan(scan));
-    for (const batch of inBatches(missed, PAGE_TRACKS)) {
+    for (const batch of inBatches(missed, LOOK_UP_TRACKS)) {
       await this.ask(this.refresher.refresh(batch));
     }
   }

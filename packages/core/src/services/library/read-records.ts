@@ -5,24 +5,29 @@ const MAX_TEXT_LENGTH = 2000;
 const MAX_DURATION_SEC = 7 * 24 * 3600;
 
 // One check a field, in place of a pipe of several: this runs for every song in the library.
-function numberWithin(least: number, most: number): v.GenericSchema<unknown, number> {
-  return v.custom<number>((value) => typeof value === 'number' && value >= least && value <= most);
+function orNull<Value>(
+  isSound: (value: unknown) => boolean,
+): v.GenericSchema<unknown, Value | null> {
+  return v.fallback(
+    v.custom<Value | null>((value) => value === null || isSound(value)),
+    null,
+  );
+}
+
+function isWithin(value: unknown, least: number, most: number): boolean {
+  return typeof value === 'number' && value >= least && value <= most;
+}
+
+function isText(value: unknown): value is string {
+  return typeof value === 'string' && value !== '';
 }
 
 function wholeNumber(least: number, most: number): v.GenericSchema<unknown, number | null> {
-  const isWhole = (value: unknown): boolean =>
-    Number.isInteger(value) && Number(value) >= least && Number(value) <= most;
-  return orNull(v.custom<number>(isWhole));
+  return orNull((value) => Number.isInteger(value) && isWithin(value, least, most));
 }
 
-function orNull<Value>(
-  schema: v.GenericSchema<unknown, Value>,
-): v.GenericSchema<unknown, Value | null> {
-  return v.fallback(v.nullish(schema, null), null);
-}
-
-const someText = v.custom<string>((value) => typeof value === 'string' && value !== '');
-const isoDate = v.custom<string>((value) => typeof value === 'string' && Date.parse(value) > 0);
+const text = orNull<string>(isText);
+const duration = v.custom<number>((value) => isWithin(value, 0, MAX_DURATION_SEC));
 const name = v.pipe(
   v.string(),
   // SQLite's text functions stop at a zero byte.
@@ -31,21 +36,21 @@ const name = v.pipe(
 
 // A record needs only its id. Any other field that is missing or absurd is left blank.
 const recordSchema = v.object({
-  id: someText,
+  id: v.custom<string>(isText),
   title: v.fallback(name, ''),
   artistName: v.fallback(name, ''),
   albumTitle: v.fallback(name, ''),
-  durationSec: v.fallback(numberWithin(0, MAX_DURATION_SEC), 0),
-  artworkUrl: orNull(someText),
-  genre: orNull(someText),
+  durationSec: v.fallback(duration, 0),
+  artworkUrl: text,
+  genre: text,
   year: wholeNumber(1, 9999),
-  artistId: orNull(someText),
-  albumId: orNull(someText),
-  albumArtistName: orNull(someText),
+  artistId: text,
+  albumId: text,
+  albumArtistName: text,
   discNumber: wholeNumber(1, 999),
   trackNumber: wholeNumber(0, 999),
-  storeId: orNull(someText),
-  lastPlayedDate: orNull(isoDate),
+  storeId: text,
+  lastPlayedDate: orNull<string>((value) => isText(value) && Date.parse(value) > 0),
   playCount: wholeNumber(0, 1e7),
 });
 

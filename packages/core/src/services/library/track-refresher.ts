@@ -1,8 +1,12 @@
 import type { Repositories } from '../../database/repositories';
+import { inBatches } from '../../support/collections';
 import { withTimeout } from '../../support/time';
 import type { LibrarySource, TrackRecord } from '../../types/library';
 import type { Context } from '../context';
 import { readRecords } from './read-records';
+
+/** Few enough to prepare between two frames. */
+const STATEMENT_TRACKS = 500;
 
 /** Copies what the service says of particular tracks into the cache. */
 export class TrackRefresher {
@@ -18,7 +22,9 @@ export class TrackRefresher {
   ): Promise<void> {
     const now = this.context.clock.now();
     const { importFloor = now } = await state.get('importFloor');
-    await tracks.store(records, { now, importFloor, scan });
+    for (const batch of inBatches(records, STATEMENT_TRACKS)) {
+      await tracks.store(batch, { now, importFloor, scan });
+    }
   }
 
   /** Asks for each track by id. This is the only way that a track becomes unavailable. */

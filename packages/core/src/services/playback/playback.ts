@@ -54,7 +54,6 @@ export class Playback {
   }
 
   pause(): Promise<void> {
-    this.status.setState({ state: 'paused' });
     return this.command(() => this.player.pause());
   }
 

@@ -67,8 +67,11 @@ async function applyEntries({ journal, entries }: Repositories, edits: Edit[]): 
   }
   for (const playlistId of distinct(ofKind(edits, 'entry', 'entryOrder').map((e) => e.parent))) {
     const [order] = await journal.list('entryOrder', playlistId);
-    const byAddition = await entries.listIds(playlistId, 'added');
-    await entries.setOrder(playlistId, arrange(byAddition, order?.value));
+    const chosen = new Set(order?.value);
+    const ids = await entries.listIds(playlistId, 'id');
+    const hasAdditions = ids.some((id) => !chosen.has(id));
+    const all = hasAdditions ? await entries.listIds(playlistId, 'added') : ids;
+    await entries.setOrder(playlistId, arrange(all, order?.value));
   }
 }
 

@@ -19,8 +19,9 @@ export function Scrubber(): ReactElement {
   const shownSec = held?.sec ?? playedSec;
 
   function drop(sec: number): void {
-    setHeld({ grabbedAtSec: sec, sec });
-    attempt(playback.seek(sec).finally(() => setHeld(null)));
+    const dropped = { grabbedAtSec: sec, sec };
+    setHeld(dropped);
+    attempt(playback.seek(sec).finally(() => setHeld((now) => (now === dropped ? null : now))));
   }
 
   return (

@@ -11,19 +11,18 @@ export interface TaggedFile {
 
 /** Null for a file that holds no sound. */
 export async function readAudioFile(file: File): Promise<TaggedFile | null> {
-  // Without a type, the format is told from the content and not from the file's name.
-  const [parsed] = await Promise.allSettled([parseBlob(file.slice(), { duration: true })]);
+  const [parsed] = await Promise.allSettled([parseBlob(file, { duration: true })]);
   if (parsed.status === 'rejected' || !parsed.value.format.duration) return null;
 
   const { common: tags, format } = parsed.value;
   const picture = selectCover(tags.picture);
-  const artistName = tags.artist ?? tags.albumartist ?? '';
+  const artistName = firstOf(tags.artist ?? tags.albumartist);
   return {
     cover: picture && new Blob([Uint8Array.from(picture.data)], { type: picture.format }),
     record: {
-      title: tags.title?.trim() || file.name.replace(/\.[^.]+$/, ''),
+      title: firstOf(tags.title) || file.name.replace(/\.[^.]+$/, ''),
       artistName,
-      albumTitle: tags.album ?? '',
+      albumTitle: firstOf(tags.album),
       albumArtistName: tags.albumartist ?? (tags.compilation ? null : artistName),
       durationSec: format.duration ?? 0,
       genre: tags.genre?.[0] ?? null,
@@ -32,6 +31,11 @@ export async function readAudioFile(file: File): Promise<TaggedFile | null> {
       trackNumber: tags.track.no,
     },
   };
+}
+
+/** An ID3 tag can hold several values, with a zero between them. */
+function firstOf(values: string = ''): string {
+  return values.split('\0')[0]?.trim() ?? '';
 }
 
 /** The same for the same content, whatever the file is called. */

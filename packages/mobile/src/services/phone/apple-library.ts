@@ -6,6 +6,7 @@ import {
   type LibrarySource,
   type TrackRecord,
 } from '@library-manager/core';
+import { secondsInHour } from 'date-fns/constants';
 import { idOrNull, nativeListing } from './native-listing';
 import type { AppleAuthorization, AppleMusicModule, AppleSong } from './native-module';
 
@@ -35,6 +36,20 @@ export function createAppleLibrary(
 ): LibrarySource {
   const listing = nativeListing(native, toAppleRecord);
 
+  let counted = { modifiedAt: '', songs: 0 };
+
+  /**
+   * The library's date can move with every play. So that this does not set off a full scan each
+   * time, it counts only when the number of songs differs or another hour has begun.
+   */
+  async function getRevision(): Promise<string> {
+    const modifiedAt = await native.getRevision();
+    if (modifiedAt !== counted.modifiedAt) {
+      counted = { modifiedAt, songs: (await native.listSongs(0, 0)).total };
+    }
+    return `${counted.songs}:${Math.floor(Number(modifiedAt) / secondsInHour)}`;
+  }
+
   async function answerFor(authorization: AppleAuthorization): Promise<AccessAnswer> {
     if (authorization !== 'authorized') return 'denied';
     await native.startWatching();
@@ -47,6 +62,7 @@ export function createAppleLibrary(
 
   return {
     ...listing,
+    getRevision,
     async checkAccess() {
       const authorization = await native.getAuthorization();
       return authorization === 'notDetermined' ? 'notAsked' : answerFor(authorization);

@@ -50,6 +50,7 @@ export type AppleAuthorization = 'notDetermined' | 'denied' | 'restricted' | 'au
 
 export interface NativeSongs<Song, EventName> {
   startWatching(): Promise<void>;
+  /** On iOS, the library's modification date in seconds. */
   getRevision(): Promise<string>;
   listSongs(offset: number, limit: number): Promise<SongPage<Song>>;
   findSongs(ids: string[]): Promise<Song[]>;

@@ -24,7 +24,7 @@ export interface SyncStatus {
 }
 
 /** Decides when to sync, and says how it went. */
-export class CloudSync {
+export class SyncScheduler {
   readonly status: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({
     syncedAt: null,
     trouble: null,

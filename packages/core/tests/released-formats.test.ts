@@ -1,0 +1,59 @@
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { openNodeSqlite } from '../src/database/node-sqlite';
+import { historyOf, idsOf, openPhone, scratchFolders, START, tracksOf } from './support/phones';
+
+// Each folder holds a database and a sync file that a release wrote. They are never made again.
+const FIXTURES = join(__dirname, 'fixtures');
+const NEXT_DAY = START + 86_400_000;
+const newFolder = scratchFolders();
+
+async function expectWhatSyncs(phone) {
+  const playlists = await phone.core.playlists.list();
+  expect(playlists.map(({ name }) => name)).toEqual(['Évening 🌙', 'Road trip']);
+  expect(await idsOf(phone, { kind: 'playlist', playlistId: playlists[1].id })).toEqual([
+    'c',
+    'a',
+    'a',
+  ]);
+  expect(await idsOf(phone, { kind: 'favourites', order: 'title' })).toEqual(['b']);
+  expect(await tracksOf(phone, { kind: 'inProgress' })).toMatchObject([
+    { trackId: 'a', place: { positionSec: 100 } },
+  ]);
+  expect(phone.core.preferences.values.getState()).toMatchObject({
+    autoResume: false,
+    weekStart: 6,
+  });
+}
+
+describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
+  test('the database opens whole', async () => {
+    const file = join(newFolder(), 'library.db');
+    copyFileSync(join(FIXTURES, release, 'library.db'), file);
+    const phone = await openPhone({ start: NEXT_DAY, driver: openNodeSqlite(file), seed: 2 });
+
+    await expectWhatSyncs(phone);
+    expect(await historyOf(phone)).toMatchObject([
+      { trackId: 'a', fraction: 0.5, counted: true, heardSec: 100 },
+      { trackId: 'd', source: 'reconciled', estimatedSec: 200 },
+      { trackId: 'b', fraction: 0.1, counted: false },
+    ]);
+    const { totals } = await phone.core.statistics.report({
+      period: 'all',
+      back: 0,
+      rankBy: 'plays',
+    });
+    expect(totals).toMatchObject({ plays: 2, heardSec: 320 });
+    expect(phone.core.playback.status.getState()).toMatchObject({ trackId: 'a', positionSec: 100 });
+  });
+
+  test('the sync file merges whole', async () => {
+    const phone = await openPhone({ start: NEXT_DAY, seed: 2 });
+    await phone.syncStore.write(
+      'library-other.1.json',
+      readFileSync(join(FIXTURES, release, 'sync.json'), 'utf8'),
+    );
+    await phone.core.sync.turnOn();
+    await expectWhatSyncs(phone);
+  });
+});
