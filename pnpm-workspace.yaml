@@ -1,6 +1,7 @@
 packages:
   - packages/*
 nodeLinker: hoisted
+confirmModulesPurge: false
 onlyBuiltDependencies:
   - better-sqlite3
 ignoredBuiltDependencies:

@@ -149,6 +149,27 @@ test('after a relaunch the last track waits at its place, with its queue', async
   expect(playing(phone).trackId).toBe('c');
 });
 
+test('scrubbing the restored track plays nothing, and wins over its resume point', async () => {
+  const phone = await openPhone();
+  await tap(phone, 'a');
+  await phone.wait(100);
+  phone.kill();
+  await phone.player.stop();
+  await phone.foreground();
+  await phone.core.playback.seek(20);
+  await phone.wait(3);
+  expect(playing(phone).state).toBe('stopped');
+  await phone.core.playback.toggle();
+  expect(playing(phone)).toMatchObject({ trackId: 'a', positionSec: 20 });
+});
+
+test('two quick taps on Pause leave the music playing', async () => {
+  const phone = await openPhone();
+  await tap(phone, 'a');
+  await Promise.all([phone.core.playback.toggle(), phone.core.playback.toggle()]);
+  expect(playing(phone).state).toBe('playing');
+});
+
 test('a two-hour set left at 21% is not in progress, but is not lost either', async () => {
   const phone = await openPhone({ records: [song('set', { durationSec: 7200 })] });
   await listen(phone, 'set', 1500);

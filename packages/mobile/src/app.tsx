@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { FailurePage } from './components/failure-page';
 import { useStartUp } from './hooks/use-start-up';
 import { GatedApp } from './navigation/gated-app';
-import { createQueryClient } from './stores/query-client';
+
 import { RunningAppContext, type RunningApp } from './stores/running-app';
 import { failureText } from './text/failure-text';
 import { paperTheme } from './theme/library-themes';
@@ -53,10 +53,9 @@ function StartUp(): ReactElement | null {
 }
 
 function Providers({ app }: { app: RunningApp }): ReactElement {
-  const [queryClient] = useState(() => createQueryClient(app.core));
   return (
     <RunningAppContext value={app}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={app.queryClient}>
         <PaperProvider theme={paperTheme}>
           <GatedApp />
         </PaperProvider>

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import * as QuickActions from 'expo-quick-actions';
 import { Linking } from 'react-native';
+import { LibraryManagerApp } from '../src/app';
 import {
   createPlaylist,
   doAction,
@@ -123,6 +124,15 @@ describe('resuming', () => {
     expect(app.player.trueState()).toMatchObject({ trackId: 't1', positionSec: 0 });
   });
 
+  test('a screen reader’s adjustment of the scrubber seeks', async () => {
+    const app = await launch();
+    await press(row('Salt Air'));
+    await press(/^Open Now Playing/);
+    fireEvent(screen.getByLabelText('Position'), 'valueChange', 40);
+    await rest();
+    expect(app.player.trueState().positionSec).toBe(40);
+  });
+
   test('a long set left early offers its place in Now Playing and in its menu', async () => {
     const app = await launch();
     await app.listen('All Night Long Mix', 1500);
@@ -201,6 +211,20 @@ describe('settings', () => {
     await app.wait(3);
     expect(screen.getByText("Couldn't sync. Trying again soon.")).toBeVisible();
   });
+});
+
+test('when Android rebuilds the screen, the same core carries on', async () => {
+  const app = await launch();
+  await press(row('Salt Air'));
+  await app.wait(30);
+  screen.unmount();
+  render(<LibraryManagerApp />);
+  await rest();
+  await app.wait(160);
+  expect(await app.driver.all('SELECT heard_sec FROM play_sessions', [])).toEqual([
+    { heard_sec: 184 },
+  ]);
+  expect(screen.getByRole('button', { name: row('Salt Air') })).toBeVisible();
 });
 
 describe('faults', () => {

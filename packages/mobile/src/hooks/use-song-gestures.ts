@@ -1,6 +1,6 @@
 import type { TrackList, TrackSummary } from '@library-manager/core';
 import { useTranslation } from 'react-i18next';
-import type { GestureResponderEvent } from 'react-native';
+import { Keyboard, type GestureResponderEvent } from 'react-native';
 import { attempt } from '../stores/notices';
 import { useCore } from '../stores/running-app';
 import { showSongSheet, useSongSheet } from '../stores/song-sheets';
@@ -21,8 +21,15 @@ export function useSongGestures(track: TrackSummary, list: TrackList, index: num
   const openMenu = (): void => showSongSheet({ kind: 'menu', place });
   // An In progress row resumes even with auto-resume off.
   const mode = list.kind === 'inProgress' ? 'resume' : 'auto';
+
+  function play(): void {
+    // After a search the keyboard would hide the mini-player.
+    Keyboard.dismiss();
+    attempt(playback.play({ ...place, mode }));
+  }
+
   return {
-    onPress: track.available ? () => attempt(playback.play({ ...place, mode })) : openMenu,
+    onPress: track.available ? play : openMenu,
     onLongPress: openMenu,
     // A browser turns the lifting finger into a click, which would land on the menu it opened.
     onTouchEnd(event) {

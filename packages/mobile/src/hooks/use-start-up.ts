@@ -1,7 +1,9 @@
 import { openCore } from '@library-manager/core';
 import { useEffect, useState } from 'react';
+import type { Device } from '../services/music-service-types';
 import { openDevice } from '../services/open-device';
 import { claimSoleInstance } from '../services/sole-instance';
+import { createQueryClient } from '../stores/query-client';
 import type { RunningApp } from '../stores/running-app';
 
 export type StartUp =
@@ -9,10 +11,20 @@ export type StartUp =
   | { phase: 'failed'; error: unknown }
   | { phase: 'ready'; app: RunningApp };
 
+/** A second core on one device would track its player twice. */
+const appsByDevice = new WeakMap<Device, RunningApp>();
+
 async function startUp(): Promise<StartUp> {
   if (!(await claimSoleInstance())) return { phase: 'openElsewhere' };
   const device = await openDevice();
-  return { phase: 'ready', app: { device, core: await openCore(device.ports) } };
+  const app = appsByDevice.get(device) ?? (await openApp(device));
+  appsByDevice.set(device, app);
+  return { phase: 'ready', app };
+}
+
+async function openApp(device: Device): Promise<RunningApp> {
+  const core = await openCore(device.ports);
+  return { device, core, queryClient: createQueryClient(core) };
 }
 
 export function useStartUp(): { state: StartUp; retry: () => void } {

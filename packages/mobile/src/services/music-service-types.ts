@@ -25,6 +25,8 @@ export interface MusicService extends Pick<Ports, 'source' | 'player' | 'cloud'>
   /** Turns a track's `artworkUrl` into something that an image can load. */
   findArtwork?: (artworkUrl: string, pixels: number) => Promise<string | null>;
   ownFiles?: OwnFiles;
+  /** Android then hands back the link that first launched the app, which must not run again. */
+  isReopenedFromRecents?: () => Promise<boolean>;
 }
 
 export interface Device extends Omit<MusicService, 'source' | 'player' | 'cloud'> {

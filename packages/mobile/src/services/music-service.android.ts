@@ -26,5 +26,11 @@ export async function openMusicService(): Promise<MusicService> {
   const player = await openQueuePlayer(filesOf(source, async ({ id }) => androidSongUri(id)));
   // expo-audio would carry on through the speaker.
   native.addListener('onHeadphonesLost', () => void player.pause());
-  return { origin: 'phoneFiles', source, player, cloud: pickedFolder(native) };
+  return {
+    origin: 'phoneFiles',
+    source,
+    player,
+    cloud: pickedFolder(native),
+    isReopenedFromRecents: () => native.isReopenedFromRecents(),
+  };
 }

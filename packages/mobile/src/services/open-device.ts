@@ -7,7 +7,15 @@ import { openSqlite } from './open-sqlite';
 
 const MONDAY = 1;
 
+let device: Device | null = null;
+
+/** Android can take the screen away and bring it back while the player and this code live on. */
 export async function openDevice(): Promise<Device> {
+  device ??= await connect();
+  return device;
+}
+
+async function connect(): Promise<Device> {
   const [{ source, player, cloud, ...service }, driver] = await Promise.all([
     openMusicService(),
     openSqlite(),

@@ -1,6 +1,7 @@
 import { SHORTCUT_NAMES, type Cancel, type ShortcutName } from '@library-manager/core';
 import * as QuickActions from 'expo-quick-actions';
 import { Linking } from 'react-native';
+import type { Device } from './music-service-types';
 
 const LINK = /^librarymanager:\/{0,3}([\w-]+)\/?(?:[?#].*)?$/i;
 const ICONS: Record<ShortcutName, string> = { resume: 'play', 'shuffle-favourites': 'shuffle' };
@@ -19,9 +20,14 @@ export function offerQuickActions(titles: Record<ShortcutName, string>): Promise
   );
 }
 
+// It stays set for as long as the JavaScript lives, so it is taken only once.
+const launchingActions = [QuickActions.initial];
+
 /** The link or quick action that launched the app. */
-export async function launchingShortcut(): Promise<ShortcutName | undefined> {
-  return shortcutNamed(QuickActions.initial?.id) ?? shortcutInLink(await Linking.getInitialURL());
+export async function launchingShortcut(device: Device): Promise<ShortcutName | undefined> {
+  const action = launchingActions.pop();
+  if (await device.isReopenedFromRecents?.()) return undefined;
+  return shortcutNamed(action?.id) ?? shortcutInLink(await Linking.getInitialURL());
 }
 
 export function onShortcut(listener: (name: ShortcutName) => void): Cancel {

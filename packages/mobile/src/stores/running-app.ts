@@ -1,10 +1,12 @@
 import type { Core } from '@library-manager/core';
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Device } from '../services/music-service-types';
 
 export interface RunningApp {
   core: Core;
   device: Device;
+  queryClient: QueryClient;
 }
 
 export const RunningAppContext = createContext<RunningApp | null>(null);

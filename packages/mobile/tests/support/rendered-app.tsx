@@ -4,7 +4,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { LibraryManagerApp } from '../../src/app';
 import { openDevice } from '../../src/services/open-device';
 import { showNotice } from '../../src/stores/notices';
-import { closeSongSheet } from '../../src/stores/song-sheets';
 
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -18,7 +17,7 @@ export class RenderedApp extends StandIn {
 
   async launch() {
     showNotice(null);
-    closeSongSheet();
+
     openDevice.mockResolvedValue({ origin: 'appleMusic', ports: this.portsFor(this.driver) });
     render(<LibraryManagerApp />);
     await rest();

@@ -52,41 +52,19 @@ export class PlayQueue {
   }
 
   /** Queues a list and returns its first window. A list with nothing to play changes nothing. */
-  async fill({ list, from, shuffle = false }: QueueRequest): Promise<QueueStop[]> {
-    const { storage, clock, events } = this.context;
+  async fill(request: QueueRequest): Promise<QueueStop[]> {
     try {
-      const step = await storage.write([], async ({ queue, state }) => {
-        let length = await queue.fill(list, clock.now());
-        let index = from ? await queue.locate(from.trackId, from.index) : 0;
-        if (from && index === null) {
-          // The track left the list between the drawing and the tap.
-          length = await queue.fill({ kind: 'tracks', trackIds: [from.trackId] }, clock.now());
-          index = 0;
-        }
-        if (!(await queue.hasPlayable())) throw new Refusal('nothingToPlay');
-        const order = shuffle ? this.newShuffle(null) : null;
-        this.cursor = { ...NO_QUEUE, repeat: this.repeat, length, shuffle: order };
-        await state.set({ queue: this.cursor });
-        return index ?? 0;
-      });
-      return await this.windowFrom(step);
+      return await this.windowFrom(await this.store(request));
     } catch (cause) {
       if (cause instanceof Refusal) throw cause;
-      // With a full disk the music still plays, as a short queue that is not saved.
-      events.emit('problem', { kind: 'saveFailed', cause });
-      this.cursor = { ...NO_QUEUE, repeat: this.repeat };
-      const page = { offset: from?.index ?? 0, limit: WINDOW_TRACKS };
-      const tracks = await storage.read(({ trackLists }) =>
-        trackLists.page(list, page, clock.now()),
-      );
-      const ids = tracks.filter(({ available }) => available).map(({ trackId }) => trackId);
-      const first = from && ids[0] !== from.trackId ? [from.trackId] : [];
-      return [...first, ...ids].map((trackId, step) => ({ trackId, step }));
+      this.context.events.emit('problem', { kind: 'saveFailed', cause });
+      return this.unsavedWindow(request);
     }
   }
 
   windowFrom(step: number): Promise<QueueStop[]> {
-    const end = this.repeat === 'all' ? step + this.cursor.length * WINDOW_TRACKS : this.lapEnd();
+    const lapsOn = step + Math.max(this.cursor.length, WINDOW_TRACKS);
+    const end = this.repeat === 'all' ? lapsOn : this.lapEnd();
     return this.walk(step, end, WINDOW_TRACKS);
   }
 
@@ -147,6 +125,35 @@ export class PlayQueue {
     return this.repeat !== 'all' && this.cursor.handed.some(({ step }) => step >= end);
   }
 
+  /** Returns the step to begin at. */
+  private store({ list, from, shuffle }: QueueRequest): Promise<number> {
+    const { storage, clock } = this.context;
+    return storage.write([], async ({ queue, state }) => {
+      let length = await queue.fill(list, clock.now());
+      const index = from ? await queue.locate(from.trackId, from.index) : 0;
+      if (from && index === null) {
+        // The track left the list between the drawing and the tap.
+        length = await queue.fill({ kind: 'tracks', trackIds: [from.trackId] }, clock.now());
+      }
+      if (!(await queue.hasPlayable())) throw new Refusal('nothingToPlay');
+      const order = shuffle ? this.newShuffle(null) : null;
+      this.cursor = { ...NO_QUEUE, repeat: this.repeat, length, shuffle: order };
+      await state.set({ queue: this.cursor });
+      return index ?? 0;
+    });
+  }
+
+  /** With a full disk the music still plays, as one window that is read straight from the list. */
+  private async unsavedWindow({ list, from }: QueueRequest): Promise<QueueStop[]> {
+    const { storage, clock } = this.context;
+    this.cursor = { ...NO_QUEUE, repeat: this.repeat };
+    const page = { offset: from?.index ?? 0, limit: WINDOW_TRACKS };
+    const tracks = await storage.read(({ trackLists }) => trackLists.page(list, page, clock.now()));
+    const ids = tracks.filter(({ available }) => available).map(({ trackId }) => trackId);
+    const first = from && ids[0] !== from.trackId ? [from.trackId] : [];
+    return [...first, ...ids].map((trackId, step) => ({ trackId, step }));
+  }
+
   private lapEnd(): number {
     const { length } = this.cursor;
     return length && (Math.floor((this.step ?? 0) / length) + 1) * length;
@@ -162,7 +169,6 @@ export class PlayQueue {
     const stops: QueueStop[] = [];
     const distance = this.cursor.length === 0 ? 0 : (until - from) * direction;
     for (let walked = 0; walked < distance && stops.length < wanted; walked += WINDOW_TRACKS) {
-      if (stops.length === 0 && walked >= this.cursor.length) break;
       const steps = Array.from(
         { length: Math.min(WINDOW_TRACKS, distance - walked) },
         (_, offset) => from + (walked + offset) * direction,

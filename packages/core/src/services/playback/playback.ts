@@ -22,6 +22,8 @@ export class Playback {
   readonly status: StoreApi<PlaybackStatus>;
   /** Each Previous depends on where the one before it landed. */
   private readonly backSteps = new Mutex();
+  /** Where the listener scrubbed the parked track to. That wins over auto-resume. */
+  private parkedSeekSec: number | null = null;
   private latestStart = new AbortController();
   /** A start was overtaken midway, so the player holds a track that nobody chose to hear. */
   private isHalfStarted = false;
@@ -50,7 +52,10 @@ export class Playback {
   }
 
   toggle(): Promise<void> {
-    return this.status.getState().state === 'playing' ? this.pause() : this.unpause();
+    if (this.monitor.isParked) return this.unpause();
+    return this.command(() =>
+      this.status.getState().state === 'playing' ? this.player.pause() : this.player.unpause(),
+    );
   }
 
   pause(): Promise<void> {
@@ -60,7 +65,8 @@ export class Playback {
   unpause(): Promise<void> {
     if (this.monitor.isParked) {
       const otherwiseSec = this.status.getState().positionSec;
-      return this.start(() => this.parkedWindow(), { mode: 'auto', otherwiseSec });
+      const mode = otherwiseSec === this.parkedSeekSec ? 'fromStart' : 'auto';
+      return this.start(() => this.parkedWindow(), { mode, otherwiseSec });
     }
     return this.command(() => this.player.unpause());
   }
@@ -69,8 +75,9 @@ export class Playback {
     const { trackId, durationSec } = this.status.getState();
     const positionSec = clamp(wantedSec, 0, durationSec || wantedSec);
     if (this.monitor.isParked) {
-      const choice = { mode: 'fromStart', otherwiseSec: positionSec } as const;
-      return this.start(() => this.parkedWindow(), choice);
+      this.parkedSeekSec = positionSec;
+      this.status.setState({ positionSec });
+      return Promise.resolve();
     }
     return this.command(async () => {
       if (this.status.getState().trackId === trackId) await this.moveTo(positionSec);

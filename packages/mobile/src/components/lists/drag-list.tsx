@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { attempt } from '../../stores/notices';
 import { Icon } from '../icon';
@@ -28,8 +29,17 @@ export function DragList<Item>({
 }: DragListProps<Item>): ReactElement {
   const [draft, setDraft] = useState<{ of: Item[]; order: Item[] } | null>(null);
   const shown = draft?.of === items ? draft.order : items;
+  const isFingerDown = useSharedValue(false);
   // Only upright drags, so that a sideways swipe reaches the row.
-  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY([-4, 4])
+        .onTouchesDown(() => isFingerDown.set(true))
+        .onTouchesUp(() => isFingerDown.set(false))
+        .onTouchesCancelled(() => isFingerDown.set(false)),
+    [isFingerDown],
+  );
 
   function reorder(from: number, to: number): void {
     const item = shown[from];
@@ -55,27 +65,32 @@ export function DragList<Item>({
       renderItem={({ item, index }) => (
         <View className="flex-row bg-screen">
           <View className="flex-1">{renderRow(item, index)}</View>
-          <DragHandle name={nameOf(item)} onStep={(step) => reorder(index, index + step)} />
+          <DragHandle
+            isFingerDown={isFingerDown}
+            name={nameOf(item)}
+            onStep={(step) => reorder(index, index + step)}
+          />
         </View>
       )}
     />
   );
 }
 
-function DragHandle({
-  name,
-  onStep,
-}: {
+interface DragHandleProps {
   name: string;
+  isFingerDown: SharedValue<boolean>;
   onStep: (step: number) => void;
-}): ReactElement {
+}
+
+function DragHandle({ name, isFingerDown, onStep }: DragHandleProps): ReactElement {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   return (
     <Pressable
       role="button"
       aria-label={t('reorder.handle', { name })}
-      onPressIn={drag}
+      // A press can arrive after the finger has gone, and would then lift the row for good.
+      onPressIn={() => isFingerDown.get() && drag()}
       {...accessibleActions([
         { label: t('reorder.up'), run: () => onStep(-1) },
         { label: t('reorder.down'), run: () => onStep(1) },

@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { adjustable } from '../adjustable';
 
 const THUMB_HEIGHT = 56;
 const SPOKEN_STEP = 0.05;
@@ -44,15 +45,11 @@ export function ListThumb({ progress, onJump }: ListThumbProps): ReactElement {
     transform: [{ translateY: progress.get() * travel }],
   }));
 
-  function jumpTo(fraction: number): void {
-    onJump(clamp(fraction, 0, 1));
-  }
-
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
     .onBegin(() => grabbedAt.set(progress.get()))
-    .onUpdate(({ translationY }) => jumpTo(grabbedAt.get() + translationY / travel))
+    .onUpdate(({ translationY }) => onJump(clamp(grabbedAt.get() + translationY / travel, 0, 1)))
     .onEnd(() => setLastJump(progress.get()));
 
   return (
@@ -66,18 +63,16 @@ export function ListThumb({ progress, onJump }: ListThumbProps): ReactElement {
     >
       <GestureDetector gesture={drag}>
         <Animated.View
-          accessible
-          role="slider"
-          aria-label={t('listThumb')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={Math.round(lastJump * 100)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            const step = nativeEvent.actionName === 'increment' ? SPOKEN_STEP : -SPOKEN_STEP;
-            setLastJump(clamp(progress.get() + step, 0, 1));
-            jumpTo(progress.get() + step);
-          }}
+          {...adjustable({
+            label: t('listThumb'),
+            value: Math.round(lastJump * 100),
+            max: 100,
+            onStep(step) {
+              const fraction = clamp(progress.get() + step * SPOKEN_STEP, 0, 1);
+              setLastJump(fraction);
+              onJump(fraction);
+            },
+          })}
           style={[{ height: THUMB_HEIGHT }, position]}
         >
           <View className="mr-1 mt-2 h-10 w-1 self-end rounded-full bg-faint" />

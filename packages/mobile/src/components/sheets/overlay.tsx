@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useEscapeKey } from '../../hooks/use-escape-key';
 
 interface OverlayProps {
   label: string;
-  /** A card with a field sits at the top, where no keyboard can cover it. */
+  /** A card with a field sits at the top, clear of the keyboard. Any other closes it. */
   anchor: 'flex-start' | 'center' | 'flex-end';
   onClose: () => void;
   /** Whether a tap outside closes it. */
@@ -22,6 +23,10 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { t } = useTranslation();
+  useEscapeKey(isDismissable ? onClose : null);
+  useEffect(() => {
+    if (anchor !== 'flex-start') Keyboard.dismiss();
+  }, [anchor]);
   return (
     <Portal>
       <Modal

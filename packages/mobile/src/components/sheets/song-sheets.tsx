@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaylistList } from '../../hooks/use-playlists';
 import { attempt, showNotice } from '../../stores/notices';
@@ -12,6 +12,7 @@ export function SongSheets(): ReactElement | null {
   const { t } = useTranslation('playlists');
   const { playlists } = useCore();
   const { sheet } = useSongSheet();
+  useEffect(() => closeSongSheet, []);
 
   async function addTo(name: string, adding: Promise<unknown>): Promise<void> {
     await adding;

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { attempt } from '../../stores/notices';
 import { useCore } from '../../stores/running-app';
 
@@ -27,6 +28,7 @@ export function useSongChoice(playlistId: string): SongChoice {
   }, [phase, navigation]);
 
   async function add(): Promise<void> {
+    Keyboard.dismiss();
     setPhase('adding');
     try {
       await playlists.addTracks(playlistId, chosen);

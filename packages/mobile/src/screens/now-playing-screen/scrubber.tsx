@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { usePlayerStatus } from '../../stores/core-stores';
 import { attempt } from '../../stores/notices';
@@ -16,9 +16,11 @@ export function Scrubber(): ReactElement {
   const durationSec = usePlayerStatus((status) => Math.floor(status.durationSec));
   // The thumb stays under the finger, and then where it was dropped until the seek lands.
   const [held, setHeld] = useState<{ grabbedAtSec: number; sec: number } | null>(null);
+  const isSliding = useRef(false);
   const shownSec = held?.sec ?? playedSec;
 
   function drop(sec: number): void {
+    isSliding.current = false;
     const dropped = { grabbedAtSec: sec, sec };
     setHeld(dropped);
     attempt(playback.seek(sec).finally(() => setHeld((now) => (now === dropped ? null : now))));
@@ -40,8 +42,15 @@ export function Scrubber(): ReactElement {
         step={1}
         tapToSeek
         disabled={durationSec === 0}
-        onSlidingStart={() => setHeld({ grabbedAtSec: playedSec, sec: playedSec })}
-        onValueChange={(sec) => setHeld((current) => current && { ...current, sec })}
+        onSlidingStart={() => {
+          isSliding.current = true;
+          setHeld({ grabbedAtSec: playedSec, sec: playedSec });
+        }}
+        onValueChange={(sec) => {
+          if (isSliding.current) setHeld((current) => current && { ...current, sec });
+          // A screen reader changes the value without sliding. A browser only echoes it.
+          else if (Platform.OS !== 'web') drop(sec);
+        }}
         onSlidingComplete={drop}
         minimumTrackTintColor={colors.heading}
         maximumTrackTintColor={colors.groove}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { adjustable } from '../../components/adjustable';
 import { AppText } from '../../components/app-text';
 import { dateText } from '../../text/dates';
 import { timeSpan } from '../../text/durations';
@@ -43,17 +44,13 @@ export function ListeningChart({ report: { period, bars } }: { report: Report })
       </AppText>
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View
-          accessible
-          role="slider"
-          aria-label={t(period === 'all' ? 'chart.months' : 'chart.days')}
-          aria-valuemin={0}
-          aria-valuemax={bars.length - 1}
-          aria-valuenow={picked ?? 0}
-          aria-valuetext={(pickedBar ? [pickedBar] : bars).map(describe).join('. ')}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            pick((picked ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
+          {...adjustable({
+            label: t(period === 'all' ? 'chart.months' : 'chart.days'),
+            value: picked ?? 0,
+            max: bars.length - 1,
+            text: (pickedBar ? [pickedBar] : bars).map(describe).join('. '),
+            onStep: (step) => pick((picked ?? -1) + step),
+          })}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           className="flex-row"
         >

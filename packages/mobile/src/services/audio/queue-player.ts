@@ -103,7 +103,11 @@ export class QueuePlayer implements Player {
   }
 
   async seek(sec: number): Promise<void> {
-    if (this.index !== null) await this.output.seekTo(sec);
+    if (this.index === null) return;
+    const wasPlaying = this.read().state === 'playing';
+    await this.output.seekTo(sec);
+    // On Android a seek gives up the audio focus, and only playing asks for it again.
+    if (wasPlaying) this.output.play();
   }
 
   async next(): Promise<void> {

@@ -85,4 +85,5 @@ export type AndroidEvent = 'onLibraryChange' | 'onHeadphonesLost';
 
 export interface AndroidMusicModule extends NativeSongs<AndroidSong, AndroidEvent> {
   getDocumentName(uri: string): Promise<string | null>;
+  isReopenedFromRecents(): Promise<boolean>;
 }
