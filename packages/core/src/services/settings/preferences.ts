@@ -8,6 +8,8 @@ export type PreferenceValues = Omit<Settings, 'lastReconciledAt'> & ViewChoices;
 export class Preferences {
   readonly values: StoreApi<PreferenceValues>;
   private readonly defaults: PreferenceValues;
+  /** Kept apart, so that a read which began before a choice cannot take it back. */
+  private chosenView: Partial<ViewChoices> = {};
 
   constructor(
     private readonly context: Context,
@@ -33,7 +35,7 @@ export class Preferences {
   async load(): Promise<void> {
     const keys = Object.keys(this.defaults) as (keyof PreferenceValues)[];
     const stored = await this.context.storage.read(({ state }) => state.get(...keys));
-    this.values.setState({ ...this.defaults, ...stored });
+    this.values.setState({ ...this.defaults, ...stored, ...this.chosenView });
   }
 
   setAutoResume(value: boolean): Promise<void> {
@@ -46,6 +48,7 @@ export class Preferences {
 
   /** Shown at once, since a view choice that fails to save harms nothing. */
   chooseView(choices: Partial<ViewChoices>): Promise<void> {
+    this.chosenView = { ...this.chosenView, ...choices };
     this.values.setState(choices);
     return this.context.storage.write([], ({ state }) => state.set(choices));
   }
