@@ -2,10 +2,8 @@ import sql, { type Sql } from 'sql-template-tag';
 import { searchTextOf } from '../support/fold-text';
 import type { AlbumList, AlbumSummary, PageRequest } from '../types/library';
 import { asTable, type Connection } from './connection';
-import { bestMatchingRefs, matchingRefs, paged } from './search-query';
+import { bestMatchingRefs, LAST_CHARACTER, matchingRefs, paged } from './search-query';
 
-/** Stands for the artist of a compilation. */
-const SORTS_LAST = '\u{10FFFF}';
 const ALBUMS = sql`FROM albums WHERE true`;
 const ALBUM_SUMMARY = sql`album_key AS albumKey, title, artist_name AS artistName,
   artwork_url AS artworkUrl, year, track_count AS trackCount`;
@@ -43,7 +41,8 @@ export class AlbumRepository {
       albums.map((album) => ({
         ...album,
         text: searchTextOf(album.title, album.artistName ?? ''),
-        sort: searchTextOf(album.artistName ?? SORTS_LAST, album.title),
+        // Compilations come last.
+        sort: searchTextOf(album.artistName ?? LAST_CHARACTER, album.title),
       })),
       ['albumKey', 'title', 'artistName', 'artworkUrl', 'year', 'trackCount', 'text', 'sort'],
     );

@@ -3,7 +3,8 @@ import { distinct } from '../support/collections';
 import { foldText } from '../support/fold-text';
 import type { PageRequest } from '../types/library';
 
-const LAST_CHARACTER = '\u{10FFFF}';
+/** Sorts after any text. */
+export const LAST_CHARACTER = '\u{10FFFF}';
 
 /** To SQLite, a limit of -1 is no limit. */
 export const WHOLE_LIST: PageRequest = { offset: 0, limit: -1 };

@@ -67,6 +67,10 @@ export type TrackList =
 
 export const IN_PROGRESS: TrackList = { kind: 'inProgress' };
 
+export function listOfTracks(tracks: { trackId: string }[]): TrackList {
+  return { kind: 'tracks', trackIds: tracks.map(({ trackId }) => trackId) };
+}
+
 /** A place that the listener can go back to. */
 export interface SavedPlace {
   positionSec: number;

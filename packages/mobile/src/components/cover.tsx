@@ -10,7 +10,7 @@ const SMALL_UP_TO = 56;
 // Two sizes only, so that a phone's artwork cache stays small.
 const [SMALL_PIXELS, LARGE_PIXELS] = [160, 900];
 
-interface CoverProps {
+export interface CoverProps {
   artworkUrl: string | null;
   size: number;
   /** Shown where there is no artwork. */

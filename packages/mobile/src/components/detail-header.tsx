@@ -1,5 +1,5 @@
 import type { TrackList } from '@library-manager/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lengthOf, trackSource } from '../hooks/paged-sources';
@@ -8,12 +8,13 @@ import { timeSpan } from '../text/durations';
 import { dotted } from '../text/names';
 import { AppText } from './app-text';
 import { PlayPills } from './controls/play-pills';
+import { Cover, type CoverProps } from './cover';
 
-export const DETAIL_COVER_SIZE = 160;
+const COVER_SIZE = 160;
 
 interface DetailHeaderProps {
   list: TrackList;
-  cover: ReactNode;
+  cover: Omit<CoverProps, 'size'>;
   title: string;
   byline?: string;
 }
@@ -24,7 +25,7 @@ export function DetailHeader({ list, cover, title, byline }: DetailHeaderProps):
   const lengthSec = useStored(lengthOf(list)) ?? 0;
   return (
     <View className="items-center gap-1 px-6 pb-2">
-      {cover}
+      <Cover {...cover} size={COVER_SIZE} />
       <AppText
         variant="title"
         role="heading"

@@ -1,3 +1,4 @@
+import type { AlbumSummary } from '@library-manager/core';
 import { i18n } from './translations';
 
 export function titleOf({ title }: { title: string }): string {
@@ -13,6 +14,10 @@ export function artistText(name: string | null): string {
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   const [head = '', ...rest] = parts.filter((part): part is string => Boolean(part));
   return rest.reduce((first, second) => i18n.t('pair', { first, second }), head);
+}
+
+export function albumByline({ artistName, year }: AlbumSummary): string {
+  return dotted(artistText(artistName), year?.toString());
 }
 
 /** For screen readers, which pause at a comma. */

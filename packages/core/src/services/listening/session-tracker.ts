@@ -152,11 +152,12 @@ export class SessionTracker {
       place: await resumePoints.findPlace(trackId, at),
     }));
     const heardSec = secondsHeard(origin, sighting, unseen);
+    const startedAt = secondsAfter(at, -heardSec);
     return {
       id: this.context.newId(),
       trackId,
-      startedAt: secondsAfter(at, -heardSec),
-      earliestStartAt: unseen ? origin.at : secondsAfter(at, -heardSec),
+      startedAt,
+      earliestStartAt: unseen ? origin.at : startedAt,
       endedAt: at,
       watchedFrom: secondsAfter(at, unseen ? 0 : -heardSec),
       startPositionSec: positionSec - heardSec,

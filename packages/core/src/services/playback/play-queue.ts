@@ -1,5 +1,5 @@
 import { Refusal } from '../../support/errors';
-import type { TrackList } from '../../types/library';
+import { listOfTracks, type TrackList } from '../../types/library';
 import type { RepeatMode } from '../../types/player';
 import type { QueueCursor, QueueStop, Shuffle } from '../../types/stored-state';
 import type { Context } from '../context';
@@ -133,7 +133,7 @@ export class PlayQueue {
       const index = from ? await queue.locate(from.trackId, from.index) : 0;
       if (from && index === null) {
         // The track left the list between the drawing and the tap.
-        length = await queue.fill({ kind: 'tracks', trackIds: [from.trackId] }, clock.now());
+        length = await queue.fill(listOfTracks([from]), clock.now());
       }
       if (!(await queue.hasPlayable())) throw new Refusal('nothingToPlay');
       const order = shuffle ? this.newShuffle(null) : null;

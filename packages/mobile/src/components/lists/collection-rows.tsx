@@ -2,7 +2,7 @@ import type { AlbumSummary, ArtistSummary, PlaylistSummary } from '@library-mana
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTabNavigation } from '../../hooks/use-tab-navigation';
-import { artistText, dotted, spoken } from '../../text/names';
+import { albumByline, artistText, spoken } from '../../text/names';
 import { Cover } from '../cover';
 import { Icon } from '../icon';
 import { ListRow, ROW_COVER_SIZE, type ListRowProps } from './list-row';
@@ -25,7 +25,7 @@ export function AlbumLink({ album }: { album: AlbumSummary }): ReactElement {
   return (
     <CollectionRow
       title={album.title}
-      subtitle={dotted(artistText(album.artistName), album.year?.toString())}
+      subtitle={albumByline(album)}
       leading={<Cover artworkUrl={album.artworkUrl} size={ROW_COVER_SIZE} icon="disc" />}
       onPress={() => navigation.navigate('Album', { albumKey: album.albumKey })}
     />

@@ -77,10 +77,7 @@ export function ListRow({
 /** Holds a row's place while its page is read. */
 export function PendingRow(): ReactElement {
   return (
-    <View
-      testID="pending-row"
-      className="min-h-[58px] flex-row items-center gap-3 border-b border-line px-4"
-    >
+    <View className="min-h-[58px] flex-row items-center gap-3 border-b border-line px-4">
       <View className="h-[42px] w-[42px] rounded-md bg-card" />
       <View className="h-3 w-40 rounded-full bg-card" />
     </View>

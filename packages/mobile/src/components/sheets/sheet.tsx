@@ -37,16 +37,9 @@ interface SheetActionProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  isDestructive?: boolean;
 }
 
-export function SheetAction({
-  icon,
-  label,
-  onPress,
-  isDestructive,
-}: SheetActionProps): ReactElement {
-  const tone = isDestructive ? 'danger' : 'body';
+export function SheetAction({ icon, label, onPress }: SheetActionProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -54,8 +47,8 @@ export function SheetAction({
       onPress={onPress}
       className="min-h-[52px] flex-row items-center gap-4 px-5 active:bg-field"
     >
-      <Icon name={icon} tone={tone} />
-      <AppText variant="row" tone={tone} className="flex-1">
+      <Icon name={icon} tone="body" />
+      <AppText variant="row" tone="body" className="flex-1">
         {label}
       </AppText>
     </Pressable>

@@ -2,13 +2,12 @@ import type { TrackList } from '@library-manager/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '../../components/blank-slate';
-import { Cover } from '../../components/cover';
-import { DETAIL_COVER_SIZE, DetailHeader } from '../../components/detail-header';
+import { DetailHeader } from '../../components/detail-header';
 import { SongList } from '../../components/lists/song-list';
 import { Page } from '../../components/page';
 import { useStored } from '../../hooks/use-stored';
 import type { TabScreenProps } from '../../routes';
-import { artistText, dotted } from '../../text/names';
+import { albumByline } from '../../text/names';
 
 export function AlbumScreen({ route }: TabScreenProps<'Album'>): ReactElement {
   const { t } = useTranslation('library');
@@ -28,9 +27,9 @@ export function AlbumScreen({ route }: TabScreenProps<'Album'>): ReactElement {
           album && (
             <DetailHeader
               list={list}
-              cover={<Cover artworkUrl={album.artworkUrl} size={DETAIL_COVER_SIZE} icon="disc" />}
+              cover={{ artworkUrl: album.artworkUrl, icon: 'disc' }}
               title={album.title}
-              byline={dotted(artistText(album.artistName), album.year?.toString())}
+              byline={albumByline(album)}
             />
           )
         }

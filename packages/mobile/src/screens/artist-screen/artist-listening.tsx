@@ -1,4 +1,4 @@
-import type { TrackList } from '@library-manager/core';
+import { listOfTracks } from '@library-manager/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text';
@@ -18,10 +18,7 @@ export function ArtistListening({ artistKey }: { artistKey: string }): ReactElem
   });
   if (!report) return null;
 
-  const list: TrackList = {
-    kind: 'tracks',
-    trackIds: report.topTracks.map(({ trackId }) => trackId),
-  };
+  const list = listOfTracks(report.topTracks);
   return (
     <>
       <RuledLabel text={t('library:artist.yourListening')}>

@@ -2,8 +2,7 @@ import type { TrackList } from '@library-manager/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '../../components/blank-slate';
-import { Cover } from '../../components/cover';
-import { DETAIL_COVER_SIZE, DetailHeader } from '../../components/detail-header';
+import { DetailHeader } from '../../components/detail-header';
 import { SongList } from '../../components/lists/song-list';
 import { Page } from '../../components/page';
 import { useStored } from '../../hooks/use-stored';
@@ -30,14 +29,7 @@ export function ArtistScreen({ route }: TabScreenProps<'Artist'>): ReactElement 
             <>
               <DetailHeader
                 list={list}
-                cover={
-                  <Cover
-                    artworkUrl={artist.artworkUrl}
-                    size={DETAIL_COVER_SIZE}
-                    icon="user"
-                    round
-                  />
-                }
+                cover={{ artworkUrl: artist.artworkUrl, icon: 'user', round: true }}
                 title={artistText(artist.name)}
               />
               <ArtistListening artistKey={artistKey} />

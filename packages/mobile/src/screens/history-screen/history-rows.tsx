@@ -1,4 +1,4 @@
-import { verdictOn, type HistoryDay, type HistoryEntry } from '@library-manager/core';
+import { listOfTracks, verdictOn, type HistoryDay, type HistoryEntry } from '@library-manager/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
@@ -50,7 +50,7 @@ export function SessionRow({ entry: { session, track } }: { entry: HistoryEntry 
       {(action) => (
         <PlayableRow
           track={track}
-          list={{ kind: 'tracks', trackIds: [track.trackId] }}
+          list={listOfTracks([track])}
           index={0}
           hidesSpeaker
           actions={[action]}

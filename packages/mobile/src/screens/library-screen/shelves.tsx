@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Pill } from '../../components/controls/pill';
 import { RuledLabel } from '../../components/ruled-label';
+import { SeeAllLabel } from '../../components/see-all-label';
 import { trackSource } from '../../hooks/paged-sources';
 import { useStored } from '../../hooks/use-stored';
 import { useTabNavigation } from '../../hooks/use-tab-navigation';
@@ -26,14 +27,7 @@ export function Shelves(): ReactElement {
     <>
       {unfinished.length > 0 && (
         <>
-          <RuledLabel text={t('inProgress')}>
-            <Pill
-              look="bare"
-              label={t('seeAll')}
-              spokenLabel={t('seeAllOf', { section: t('inProgress') })}
-              onPress={() => navigation.navigate('InProgress')}
-            />
-          </RuledLabel>
+          <SeeAllLabel text={t('inProgress')} onSeeAll={() => navigation.navigate('InProgress')} />
           <Shelf list={IN_PROGRESS} tracks={unfinished} />
         </>
       )}

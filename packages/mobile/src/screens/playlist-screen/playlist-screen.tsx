@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankSlate } from '../../components/blank-slate';
 import { Pill } from '../../components/controls/pill';
-import { Cover } from '../../components/cover';
-import { DETAIL_COVER_SIZE, DetailHeader } from '../../components/detail-header';
+import { DetailHeader } from '../../components/detail-header';
 import { SongList } from '../../components/lists/song-list';
 import { Page } from '../../components/page';
 import { useStored } from '../../hooks/use-stored';
@@ -56,9 +55,7 @@ export function PlaylistScreen({ route, navigation }: TabScreenProps<'Playlist'>
           header={
             <DetailHeader
               list={list}
-              cover={
-                <Cover artworkUrl={playlist.artworkUrl} size={DETAIL_COVER_SIZE} icon="list" />
-              }
+              cover={{ artworkUrl: playlist.artworkUrl, icon: 'list' }}
               title={playlist.name}
             />
           }

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { BlankSlate } from '../../components/blank-slate';
-import { Pill } from '../../components/controls/pill';
 import { SearchBox } from '../../components/controls/search-box';
 import { AlbumLink, ArtistLink, PlaylistLink } from '../../components/lists/collection-rows';
 import { SongRow } from '../../components/lists/song-row';
 import { Page } from '../../components/page';
 import { ReachBanner } from '../../components/reach-banner';
-import { RuledLabel } from '../../components/ruled-label';
+import { SeeAllLabel } from '../../components/see-all-label';
 import { useSearchTerm } from '../../hooks/use-search-term';
 import { useTabNavigation } from '../../hooks/use-tab-navigation';
 import type { SearchSection } from '../../routes';
@@ -73,20 +72,15 @@ interface SectionProps {
 }
 
 function Section({ section, term, children }: SectionProps): ReactElement | null {
-  const { t } = useTranslation(['common', 'search']);
+  const { t } = useTranslation('search');
   const navigation = useTabNavigation();
   if (children.length === 0) return null;
-  const title = t(`search:sections.${section}`);
   return (
     <>
-      <RuledLabel text={title}>
-        <Pill
-          look="bare"
-          label={t('seeAll')}
-          spokenLabel={t('seeAllOf', { section: title })}
-          onPress={() => navigation.navigate('SearchSection', { section, term })}
-        />
-      </RuledLabel>
+      <SeeAllLabel
+        text={t(`sections.${section}`)}
+        onSeeAll={() => navigation.navigate('SearchSection', { section, term })}
+      />
       {children}
     </>
   );

@@ -1,4 +1,4 @@
-import type { RankBy, Report, TrackList } from '@library-manager/core';
+import { listOfTracks, type RankBy, type Report } from '@library-manager/core';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,10 +38,7 @@ export function Rankings({ report, rankBy, onRankBy, children }: RankingsProps):
   const { t } = useTranslation('stats');
   const { playback } = useCore();
   const [shown, setShown] = useState<(typeof RANKINGS)[number]>('tracks');
-  const list = useMemo(
-    (): TrackList => ({ kind: 'tracks', trackIds: report.topTracks.map(({ trackId }) => trackId) }),
-    [report.topTracks],
-  );
+  const list = useMemo(() => listOfTracks(report.topTracks), [report.topTracks]);
   const controls = (
     <>
       <Chips
